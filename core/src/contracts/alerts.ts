@@ -1,0 +1,72 @@
+import { z } from 'zod';
+import {
+  complexIdSchema,
+  countSchema,
+  cursorSchema,
+  dealIdSchema,
+  instantSchema,
+  regionCodeSchema,
+} from './common.ts';
+import { dealSchema } from './deals.ts';
+import { deviceIdSchema } from './devices.ts';
+
+export const alertIdSchema = z.guid('Expected an alert id');
+
+export const alertSchema = z.object({
+  id: alertIdSchema,
+  deviceId: deviceIdSchema,
+  complexId: complexIdSchema,
+  dealId: dealIdSchema,
+  kind: z.enum(['newDeal', 'record']),
+  createdAt: instantSchema,
+  sentAt: instantSchema.nullable(),
+  read: z.boolean(),
+  status: z.enum(['queued', 'sent', 'held', 'failed']),
+  /** As it stands now: it may have been cancelled, or lost its record. */
+  deal: dealSchema,
+});
+export type Alert = z.infer<typeof alertSchema>;
+
+/** GET /devices/:id/alerts, newest first. */
+export const alertQuerySchema = z.object({ cursor: cursorSchema.optional() });
+
+export const alertPageSchema = z.object({
+  alerts: z.array(alertSchema),
+  nextCursor: cursorSchema.nullable(),
+  unreadCount: countSchema,
+});
+export type AlertPage = z.infer<typeof alertPageSchema>;
+
+export const pushDataSchema = z.object({
+  kind: z.enum(['newDeal', 'record', 'summary', 'morning']),
+  complexId: complexIdSchema.optional(),
+  alertId: alertIdSchema.optional(),
+  dealId: dealIdSchema.optional(),
+  /** The morning push's report. */
+  regionCode: regionCodeSchema.optional(),
+});
+export type PushData = z.infer<typeof pushDataSchema>;
+
+const pushMessageSchema = z.object({
+  /** Showing a message again under its id replaces the first. */
+  id: z.string(),
+  title: z.string(),
+  body: z.string(),
+  silent: z.boolean(),
+  data: pushDataSchema,
+});
+export type PushMessage = z.infer<typeof pushMessageSchema>;
+
+/** Names one wording of a message: a summary keeps its id as it grows. */
+const receiptSchema = z.string().regex(/^[!-~]{1,100}$/, 'Expected a receipt');
+
+/** GET /devices/:id/pushes */
+export const duePushesSchema = z.object({
+  messages: z.array(pushMessageSchema.extend({ receipt: receiptSchema })),
+});
+export type DuePushes = z.infer<typeof duePushesSchema>;
+
+/** POST /devices/:id/pushes/ack */
+export const acknowledgementSchema = z.object({
+  receipts: z.array(receiptSchema).max(100),
+});
