@@ -8,7 +8,7 @@ import {
   regionCodeSchema,
 } from './common.ts';
 import { dealSchema } from './deals.ts';
-import { deviceIdSchema } from './devices.ts';
+import { deviceIdSchema, registrationSchema } from './devices.ts';
 
 export const alertIdSchema = z.guid('Expected an alert id');
 
@@ -28,7 +28,9 @@ export const alertSchema = z.object({
 export type Alert = z.infer<typeof alertSchema>;
 
 /** GET /devices/:id/alerts, newest first. */
-export const alertQuerySchema = z.object({ cursor: cursorSchema.optional() });
+export const alertQuerySchema = z.object({
+  cursor: z.guid('Expected the nextCursor of a page').optional(),
+});
 
 export const alertPageSchema = z.object({
   alerts: z.array(alertSchema),
@@ -69,4 +71,26 @@ export type DuePushes = z.infer<typeof duePushesSchema>;
 /** POST /devices/:id/pushes/ack */
 export const acknowledgementSchema = z.object({
   receipts: z.array(receiptSchema).max(100),
+});
+
+export const MAX_MESSAGES_PER_RELAY_CALL = 100;
+
+const relayMessageSchema = pushMessageSchema.extend({
+  token: z.string(),
+  platform: registrationSchema.shape.platform,
+});
+export type RelayMessage = z.infer<typeof relayMessageSchema>;
+
+/** What the server posts to `PUSH_RELAY_URL`. */
+export const relayCallSchema = z.object({
+  messages: z.array(relayMessageSchema).min(1).max(MAX_MESSAGES_PER_RELAY_CALL),
+});
+
+const relayStatusSchema = z.enum(['accepted', 'invalid', 'retry']);
+export type RelayStatus = z.infer<typeof relayStatusSchema>;
+
+export const relayReplySchema = z.object({
+  results: z.array(
+    z.object({ id: z.string(), status: relayStatusSchema.catch('retry') }),
+  ),
 });
