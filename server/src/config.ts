@@ -22,6 +22,8 @@ const configSchema = z.object({
   MOLIT_SERVICE_KEY: z.string().trim().optional(),
   MOLIT_BASE_URL: httpUrl.default('https://apis.data.go.kr'),
   MOLIT_REQUESTS_PER_SECOND: wholeNumber(1).default(25),
+  MOLIT_TIMEOUT_MS: wholeNumber(1).default(15_000),
+  MOLIT_RETRY_DELAY_MS: wholeNumber(1).default(500),
   MOLIT_DAILY_QUOTA: wholeNumber(1).default(10_000),
   MOLIT_QUOTA_RESERVE: wholeNumber(0).default(1000),
   PUSH_RELAY_URL: httpUrl.optional(),

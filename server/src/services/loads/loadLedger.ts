@@ -1,0 +1,83 @@
+import { kstInstant, type Day } from '@jipkkachi/core';
+import { selectOne, selectRows, type Queryable } from '../../db/sql.ts';
+import type { FeedConnection } from '../feed/feedConnection.ts';
+import type { StopReason } from '../feed/feedError.ts';
+import { LOAD_KINDS, type LoadKind } from './loadKinds.ts';
+import { IS_RUNNING } from './runningLoad.ts';
+
+export interface LoadEntry {
+  kind: LoadKind | 'backfill';
+  date: Day;
+  startedAt: Date;
+  finishedAt: Date | null;
+  running: boolean;
+  districts: string[];
+  doneDistricts: string[];
+  requests: number;
+  quotaRemaining: number | null;
+  stoppedBy: StopReason | null;
+}
+
+/** Oldest first. */
+export const findLoads = (db: Queryable, day: Day): Promise<LoadEntry[]> =>
+  selectRows(
+    db,
+    `select kind, date, started_at as "startedAt", finished_at as "finishedAt",
+            ${IS_RUNNING} as running, districts,
+            done_districts as "doneDistricts", requests,
+            quota_remaining as "quotaRemaining", stopped_by as "stoppedBy"
+     from loads where date = $1 order by id`,
+    [day],
+  );
+
+export async function findLastLoadDay(db: Queryable): Promise<Day | null> {
+  const { day } = await selectOne<{ day: Day | null }>(
+    db,
+    `select max(date) as day from loads where kind <> 'backfill'`,
+  );
+  return day;
+}
+
+/** Whether a load read what this kind reads, no earlier than it is due. */
+export const standsFor = (load: LoadEntry, kind: LoadKind): boolean =>
+  (load.kind === kind || load.kind === 'full') &&
+  load.startedAt >= kstInstant(load.date, LOAD_KINDS[kind].at);
+
+export function notDoneBy(loads: LoadEntry[], districts: string[]): string[] {
+  const done = new Set(loads.flatMap(load => load.doneDistricts));
+  return districts.filter(district => !done.has(district));
+}
+
+export async function openEntry(
+  db: Queryable,
+  entry: Pick<LoadEntry, 'kind' | 'date' | 'startedAt' | 'districts'>,
+): Promise<number> {
+  const { id } = await selectOne<{ id: number }>(
+    db,
+    `insert into loads (kind, date, started_at, districts)
+     values ($1, $2, $3, $4) returning id`,
+    [entry.kind, entry.date, entry.startedAt, entry.districts],
+  );
+  return id;
+}
+
+export async function updateEntry(
+  db: Queryable,
+  id: number,
+  feed: FeedConnection,
+  { done = [], finishedAt }: { done?: string[]; finishedAt?: Date },
+): Promise<void> {
+  await db.query(
+    `update loads set done_districts = done_districts || $2::text[],
+       finished_at = $3, requests = $4, quota_remaining = $5, stopped_by = $6
+     where id = $1`,
+    [
+      id,
+      done,
+      finishedAt,
+      feed.requests,
+      feed.quotaRemaining,
+      feed.stoppedBy?.fault,
+    ],
+  );
+}
