@@ -1,0 +1,7 @@
+import { StyleSheet } from 'react-native';
+import { space } from '../../styles';
+
+export const styles = StyleSheet.create({
+  // Lines the chevron, not its target, up with the content below.
+  onGutter: { marginLeft: -space.md, marginRight: -space.sm },
+});

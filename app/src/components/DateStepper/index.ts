@@ -1,0 +1,1 @@
+export { DateStepper } from './DateStepper';

@@ -1,0 +1,1 @@
+export { DealRow } from './DealRow';

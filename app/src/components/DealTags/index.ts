@@ -1,0 +1,1 @@
+export { DealTags } from './DealTags';

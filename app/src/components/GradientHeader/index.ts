@@ -1,0 +1,1 @@
+export { GradientHeader } from './GradientHeader';

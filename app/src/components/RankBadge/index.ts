@@ -1,0 +1,1 @@
+export { RankBadge } from './RankBadge';

@@ -1,0 +1,1 @@
+export { RowCard } from './RowCard';

@@ -1,0 +1,64 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { Modal, Portal } from 'react-native-paper';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { IconButton } from '../IconButton';
+import { Text } from '../Text';
+import { useStyles } from './styles';
+
+interface SheetProps {
+  visible: boolean;
+  title: string;
+  onClose(): void;
+  /** False for a tall sheet whose content scrolls by itself. */
+  scroll?: boolean;
+  children: ReactNode;
+}
+
+/** Lies over the bottom of the app. Android's back button closes it. */
+export function Sheet({
+  visible,
+  title,
+  onClose,
+  scroll = true,
+  children,
+}: SheetProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <Portal>
+      <Modal
+        visible={visible}
+        onDismiss={onClose}
+        overlayAccessibilityLabel={t('common.close')}
+        style={styles.wrapper}
+        contentContainerStyle={[styles.sheet, !scroll && styles.tall]}>
+        <SafeAreaView
+          role="dialog"
+          aria-modal
+          aria-label={title}
+          edges={['bottom']}
+          style={styles.dialog}>
+          <View style={styles.titleLine}>
+            <Text role="heading" variant="section" style={styles.title}>
+              {title}
+            </Text>
+            <IconButton
+              icon="close"
+              label={t('common.close')}
+              onPress={onClose}
+            />
+          </View>
+          {scroll ? (
+            <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
+              {children}
+            </ScrollView>
+          ) : (
+            children
+          )}
+        </SafeAreaView>
+      </Modal>
+    </Portal>
+  );
+}
