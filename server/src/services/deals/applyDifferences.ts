@@ -19,7 +19,7 @@ const ADD_NEW = `
   select complex_id, $2, deal_date, price_manwon, area_m2, floor, size_band,
     live_rows, direct, live_rows = 0, is_news and live_rows > 0, ${FILING_DAY}
   from differences x where deal_id is null
-  order by complex_id, deal_date, price_manwon, area_m2, floor
+  order by complex_id, x.deal_date, price_manwon, area_m2, floor
   returning id,
     case when cancelled then null when is_news then 'news' else 'history' end as kind`;
 
