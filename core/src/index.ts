@@ -11,4 +11,5 @@ export * from './kst.ts';
 export * from './prices.ts';
 export * from './pushWording.ts';
 export * from './regions.ts';
+export * from './retiredDistricts.ts';
 export * from './temperature.ts';
