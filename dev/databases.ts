@@ -2,10 +2,10 @@ import { userInfo } from 'node:os';
 import pg from 'pg';
 import { messageOf } from '../server/src/log.ts';
 
-/** The development database, whose server also hosts tests and benchmarks. */
-export const DEV_DATABASE_URL =
+/** The server for development, tests and benchmarks. */
+const SERVER_URL =
   process.env.DATABASE_URL ||
-  `postgres://${encodeURIComponent(userInfo().username)}@127.0.0.1:5432/jipkkachi`;
+  `postgres://${encodeURIComponent(userInfo().username)}@127.0.0.1:5432`;
 
 const NO_SUCH_DATABASE = '3D000';
 
@@ -14,7 +14,7 @@ export const databaseNameOf = (url: string): string =>
 
 /** Another database on the development server. */
 export function siblingUrl(name: string): string {
-  const url = new URL(DEV_DATABASE_URL);
+  const url = new URL(SERVER_URL);
   url.pathname = name;
   return url.href;
 }

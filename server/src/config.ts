@@ -19,6 +19,7 @@ const configSchema = z.object({
     .enum(['debug', 'info', 'warn', 'error', 'silent'])
     .default('info'),
   API_REQUESTS_PER_MINUTE: wholeNumber(1).default(600),
+  FEED_NAME: z.string().default('molit'),
   MOLIT_SERVICE_KEY: z.string().trim().optional(),
   MOLIT_BASE_URL: httpUrl.default('https://apis.data.go.kr'),
   MOLIT_REQUESTS_PER_SECOND: wholeNumber(1).default(25),

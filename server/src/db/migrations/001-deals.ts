@@ -83,6 +83,7 @@ create table loads (
   id integer generated always as identity primary key,
   kind text not null check (kind in ('full', 'recent', 'backfill')),
   date date not null,
+  feed_name text not null default 'molit',
   -- The connection that holds the lock: a load whose connection is gone is over.
   backend_pid integer not null default pg_backend_pid(),
   started_at timestamptz not null,

@@ -48,15 +48,33 @@ export function notDoneBy(loads: LoadEntry[], districts: string[]): string[] {
   return districts.filter(district => !done.has(district));
 }
 
+/** Made-up deals must never mix with real ones. */
+export async function assertSameFeed(
+  db: Queryable,
+  feedName: string,
+): Promise<void> {
+  const [first] = await selectRows<{ name: string }>(
+    db,
+    'select feed_name as name from loads order by id limit 1',
+  );
+  if (first && first.name !== feedName) {
+    throw new Error(
+      `This database holds the "${first.name}" feed's data, not "${feedName}". Set DATABASE_URL to another database.`,
+    );
+  }
+}
+
 export async function openEntry(
   db: Queryable,
+  feedName: string,
   entry: Pick<LoadEntry, 'kind' | 'date' | 'startedAt' | 'districts'>,
 ): Promise<number> {
+  await assertSameFeed(db, feedName);
   const { id } = await selectOne<{ id: number }>(
     db,
-    `insert into loads (kind, date, started_at, districts)
-     values ($1, $2, $3, $4) returning id`,
-    [entry.kind, entry.date, entry.startedAt, entry.districts],
+    `insert into loads (kind, date, started_at, districts, feed_name)
+     values ($1, $2, $3, $4, $5) returning id`,
+    [entry.kind, entry.date, entry.startedAt, entry.districts, feedName],
   );
   return id;
 }

@@ -54,7 +54,7 @@ export async function readAndPublish(
   // What a killed load left, before today's changes can alter its figures.
   await inTransaction(connection, () => publishReports(connection, date));
   await createStaging(connection);
-  const entry = await openEntry(connection, {
+  const entry = await openEntry(connection, config.FEED_NAME, {
     kind,
     date,
     startedAt: clock(),
