@@ -5,10 +5,15 @@ import type {
   PushMessage,
   TimeOfDay,
 } from '@jipkkachi/core';
+import type { AsyncStorage } from '@react-native-async-storage/async-storage';
 import type { ComponentType, ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
+import type { Api } from './api';
 
 export type Unsubscribe = () => void;
+
+/** A vendor may pass on only `complexId` and `alertId`. */
+export type TappedPush = Partial<PushData>;
 
 /** Whoever picks a push vendor implements this. */
 export interface PushGateway {
@@ -16,7 +21,7 @@ export interface PushGateway {
   /** Null while permission is refused. */
   getToken(): Promise<string | null>;
   onToken(listener: (token: string | null) => void): Unsubscribe;
-  onOpen(listener: (data: PushData) => void): Unsubscribe;
+  onOpen(listener: (push: TappedPush) => void): Unsubscribe;
 }
 
 export interface Notifications {
@@ -24,8 +29,11 @@ export interface Notifications {
   requestPermission(): Promise<boolean>;
   openSystemSettings(): Promise<void>;
   show(message: PushMessage): Promise<void>;
+  dismissAll(): Promise<void>;
+  /** A notification arrived while the app was open. */
+  onShow(listener: () => void): Unsubscribe;
   /** Also reports the tap that started the app. */
-  onOpen(listener: (data: PushData) => void): Unsubscribe;
+  onOpen(listener: (push: TappedPush) => void): Unsubscribe;
 }
 
 export interface GradientProps {
@@ -44,15 +52,21 @@ export interface TimePickerProps {
   onCancel(): void;
 }
 
-/** Everything that `<App>` depends on. An entry point hands it in. */
-export interface Platform {
+/** The part of the platform that works with no screen. */
+export interface Services {
+  api(deviceId: string): Api;
+  openStorage(name: string): AsyncStorage;
   clock: Clock;
   device: { os: 'ios' | 'android'; language: Language; appVersion: string };
   /** Without one, the app collects its pushes from the API. */
   pushGateway?: PushGateway;
   notifications: Notifications;
-  share(text: string): Promise<void>;
   requestReview(): Promise<void>;
+}
+
+/** Everything that `<App>` depends on. An entry point hands it in. */
+export interface Platform extends Services {
+  share(text: string): Promise<void>;
   /** Resolves once Skia may be imported. */
   loadSkia(): Promise<void>;
   Gradient: ComponentType<GradientProps>;

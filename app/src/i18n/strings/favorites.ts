@@ -1,3 +1,60 @@
 import { defineStrings } from '../defineStrings';
 
-export const favorites = defineStrings({ en: {}, ko: {} });
+export const favorites = defineStrings({
+  en: {
+    add: 'Add to favorites',
+    remove: 'Remove from favorites',
+    added: 'Added to favorites',
+    removed: 'Removed {{name}}',
+    undo: 'Undo',
+    full: 'Favorites full ({{max}})',
+    alertsFor: 'Alerts for {{name}}',
+    alertsOff: 'Alerts are off — enable in system settings',
+    empty: {
+      title: 'Tap ♥ on any complex to get alerts',
+      message: 'Hear about its new deals and record highs, with no sign-up.',
+      action: 'Find a complex',
+    },
+    noDeal: 'No deals in these sizes yet',
+    versusPeak: 'vs. peak',
+    allSizes: 'All sizes',
+    options: 'Options for {{name}}: {{sizes}}',
+    sizes: {
+      title: 'Sizes to follow',
+      message: 'You get alerts only for deals of these net areas.',
+      keepOne: 'Keep at least one size',
+    },
+    unsent_one: '{{count}} change will be sent once connected',
+    unsent_other: '{{count}} changes will be sent once connected',
+    today: 'Today in your favorites',
+    showAll: 'Show all {{count}}',
+  },
+  ko: {
+    add: '관심단지에 추가',
+    remove: '관심단지에서 삭제',
+    added: '관심단지에 추가했어요',
+    removed: '{{name}} 삭제됨',
+    undo: '되돌리기',
+    full: '관심단지가 가득 찼어요 ({{max}})',
+    alertsFor: '{{name}} 알림',
+    alertsOff: '알림이 꺼져 있어요 — 시스템 설정에서 켜 주세요',
+    empty: {
+      title: '단지에서 ♥를 누르면 알림을 보내드려요',
+      message: '가입 없이 새 거래와 신고가 소식을 받아 보세요.',
+      action: '단지 찾아보기',
+    },
+    noDeal: '이 면적은 아직 거래가 없어요',
+    versusPeak: '최고가 대비',
+    allSizes: '모든 면적',
+    options: '{{name}} 설정: {{sizes}}',
+    sizes: {
+      title: '알림 받을 면적',
+      message: '선택한 전용면적의 거래만 알려드려요.',
+      keepOne: '면적을 하나 이상 선택해 주세요',
+    },
+    unsent_one: '연결되면 변경 {{count}}건을 반영할게요',
+    unsent_other: '연결되면 변경 {{count}}건을 반영할게요',
+    today: '내 관심단지 오늘 거래',
+    showAll: '{{count}}건 모두 보기',
+  },
+});

@@ -1,3 +1,32 @@
 import { defineStrings } from '../defineStrings';
 
-export const inbox = defineStrings({ en: {}, ko: {} });
+export const inbox = defineStrings({
+  en: {
+    title: 'Alerts',
+    withUnread: 'Alerts, {{count}} unread',
+    markAllRead: 'Mark all read',
+    read: 'Read',
+    unread: 'Unread',
+    yesterday: 'Yesterday',
+    newDeal: 'New deal',
+    olderFailed: "Couldn't load older alerts",
+    empty: {
+      title: 'No alerts yet',
+      message: 'New deals and record highs in your favorites will gather here.',
+    },
+  },
+  ko: {
+    title: '알림',
+    withUnread: '알림, 읽지 않음 {{count}}건',
+    markAllRead: '모두 읽음',
+    read: '읽음',
+    unread: '읽지 않음',
+    yesterday: '어제',
+    newDeal: '새 거래',
+    olderFailed: '이전 알림을 불러오지 못했어요',
+    empty: {
+      title: '아직 받은 알림이 없어요',
+      message: '관심단지의 새 거래와 신고가 소식이 여기에 모여요.',
+    },
+  },
+});

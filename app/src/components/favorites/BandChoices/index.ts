@@ -1,0 +1,1 @@
+export { BandChoices } from './BandChoices';

@@ -1,0 +1,1 @@
+export { FavoriteOptionsSheet } from './FavoriteOptionsSheet';

@@ -1,0 +1,1 @@
+export { SyncStamp } from './SyncStamp';

@@ -1,0 +1,7 @@
+import { StyleSheet } from 'react-native';
+import { space } from '../../../styles';
+
+export const styles = StyleSheet.create({
+  day: { paddingBottom: space.md },
+  apart: { paddingTop: space.gutter },
+});

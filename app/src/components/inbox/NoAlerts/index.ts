@@ -1,0 +1,1 @@
+export { NoAlerts } from './NoAlerts';

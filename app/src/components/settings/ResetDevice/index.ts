@@ -1,0 +1,1 @@
+export { ResetDevice } from './ResetDevice';

@@ -1,0 +1,1 @@
+export { SettingSwitch } from './SettingSwitch';
