@@ -3,7 +3,11 @@ import type { AddressInfo } from 'node:net';
 import express, { type Express } from 'express';
 import helmet from 'helmet';
 import type { Context } from './context.ts';
-import { answerErrors, refuseUnknownPath } from './middleware/errors.ts';
+import {
+  answerErrors,
+  refuseUnknownPath,
+  refuseUnparsed,
+} from './middleware/errors.ts';
 import { rateLimits } from './middleware/rateLimits.ts';
 import { createReplyCache } from './middleware/replyCache.ts';
 import { complexRoutes } from './routes/complexes.ts';
@@ -45,6 +49,7 @@ export async function startApi(context: Context): Promise<RunningApi> {
   const server = createApi(context).listen(PORT, HOST);
   server.requestTimeout = server.headersTimeout = REQUEST_TIMEOUT_MS;
   server.keepAliveTimeout = KEEP_ALIVE_MS;
+  server.on('clientError', refuseUnparsed);
   await once(server, 'listening');
   return {
     port: (server.address() as AddressInfo).port,

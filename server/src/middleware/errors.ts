@@ -1,4 +1,5 @@
 import { STATUS_CODES } from 'node:http';
+import type { Duplex } from 'node:stream';
 import type { ErrorRequestHandler, RequestHandler } from 'express';
 import { ZodError } from 'zod';
 import type { Logger } from '../log.ts';
@@ -7,6 +8,27 @@ import { Refusal } from '../refusal.ts';
 export const refuseUnknownPath: RequestHandler = () => {
   throw new Refusal(404, 'No such path');
 };
+
+const UNPARSED_STATUSES: Record<string, number> = {
+  HPE_HEADER_OVERFLOW: 431,
+  ERR_HTTP_REQUEST_TIMEOUT: 408,
+};
+
+/** For what never reaches Express, which Node would refuse without a word. */
+export function refuseUnparsed(
+  { code = '' }: NodeJS.ErrnoException,
+  socket: Duplex,
+): void {
+  const status = UNPARSED_STATUSES[code] ?? 400;
+  const body = JSON.stringify({ message: STATUS_CODES[status] });
+  const head = [
+    `HTTP/1.1 ${status} ${STATUS_CODES[status]}`,
+    'Connection: close',
+    'Content-Type: application/json',
+    `Content-Length: ${body.length}`,
+  ];
+  socket.end([...head, '', body].join('\r\n'), () => socket.destroy());
+}
 
 function refusalFor(error: unknown): Refusal | undefined {
   if (error instanceof Refusal) return error;

@@ -35,6 +35,8 @@ export function createReplyCache({ db, clock }: Context): Cached {
   const dataVersion = watchDataVersion(db.pool);
   const replies = new LRUCache<string, EncodedReply, () => Promise<Reply>>({
     maxSize: MAX_BYTES,
+    // A killed load changes its status without raising the version.
+    ttl: 5 * 60_000,
     sizeCalculation: ({ plain, gzipped }, key) =>
       plain.length + gzipped.length + key.length,
     ignoreFetchAbort: true,
@@ -46,14 +48,28 @@ export function createReplyCache({ db, clock }: Context): Cached {
     const reply = await replies.forceFetch(key, {
       context: () => answer(request),
     });
-    const gzip = request.acceptsEncodings('gzip') === 'gzip';
-    response.status(reply.status).set({
-      'Content-Type': 'application/json; charset=utf-8',
+    const headers = {
       'Cache-Control': 'no-cache',
       Vary: 'Accept-Encoding',
       ETag: reply.etag,
-      ...(gzip && { 'Content-Encoding': 'gzip' }),
-    });
-    response.send(gzip ? reply.gzipped : reply.plain);
+    };
+    // Not `request.fresh`, which ignores the ETag of any client that uses fetch.
+    if (
+      reply.status === 200 &&
+      request.get('If-None-Match')?.includes(reply.etag)
+    ) {
+      response.writeHead(304, headers).end();
+      return;
+    }
+    const gzip = request.acceptsEncodings('gzip') === 'gzip';
+    const body = gzip ? reply.gzipped : reply.plain;
+    response
+      .writeHead(reply.status, {
+        ...headers,
+        'Content-Type': 'application/json; charset=utf-8',
+        'Content-Length': body.length,
+        ...(gzip && { 'Content-Encoding': 'gzip' }),
+      })
+      .end(body);
   };
 }

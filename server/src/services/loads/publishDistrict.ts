@@ -25,7 +25,6 @@ export interface DistrictReads {
 export interface Published {
   transitions: Transition[];
   alerts: number;
-  complexesChanged: boolean;
 }
 
 /** Deals, then records, then alerts, in the caller's transaction. */
@@ -97,9 +96,8 @@ export async function publishDistrict(
       otherDays: moves.flatMap(({ newsDay }) => newsDay ?? []),
     });
   }
-  const complexesChanged = changedCount + moves.length > 0;
-  if (complexesChanged || historyGrew || changes.length > 0) {
+  if (historyGrew || changedCount + moves.length + changes.length > 0) {
     await raiseDataVersion(connection);
   }
-  return { transitions, alerts, complexesChanged };
+  return { transitions, alerts };
 }

@@ -11,7 +11,6 @@ export class RunSummary {
   skippedRows = 0;
   requests = 0;
   alerts = 0;
-  complexesChanged = false;
   stoppedBy: FeedError | undefined;
   readonly deals: Record<Transition['kind'], number> = {
     news: 0,
@@ -36,7 +35,6 @@ export class RunSummary {
     }
     for (const { kind } of published.transitions) this.deals[kind] += 1;
     this.alerts += published.alerts;
-    this.complexesChanged ||= published.complexesChanged;
   }
 
   write(log: Logger, run: 'load' | 'backfill', details: object): void {

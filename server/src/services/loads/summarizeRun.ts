@@ -1,5 +1,6 @@
 import type { Context } from '../../context.ts';
 import { messageOf } from '../../log.ts';
+import { linkNewComplexes } from '../facts/linkNewComplexes.ts';
 import { RunSummary } from './runSummary.ts';
 
 export interface RunOptions {
@@ -19,6 +20,8 @@ export async function summarizeRun(
   const summary = new RunSummary();
   try {
     await work(summary);
+    // Even if this run added none: a killed one before it may have.
+    await linkNewComplexes(context);
   } catch (error) {
     summary.causes.add(messageOf(error));
   }
