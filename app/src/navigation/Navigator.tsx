@@ -1,7 +1,11 @@
-import { NavigationContainer } from '@react-navigation/native';
+import {
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { type ReactNode, useMemo } from 'react';
+import { type ReactNode, useMemo, useState } from 'react';
 import { CrashBoundary } from '../components/CrashBoundary';
+import { usePushTaps } from '../hooks/usePushTaps';
 import { DistrictReportScreen } from '../screens/DistrictReportScreen';
 import { useTheme } from '../styles';
 import { navigationTheme } from '../styles/libraryThemes';
@@ -20,9 +24,16 @@ declare module '@react-navigation/core' {
 export function Navigator(): ReactNode {
   const theme = useTheme();
   const themed = useMemo(() => navigationTheme(theme), [theme]);
+  const container = useNavigationContainerRef<StackParams>();
+  const [ready, setReady] = useState(false);
+  usePushTaps(container, ready);
   usePreloadedScreens();
   return (
-    <NavigationContainer theme={themed} documentTitle={{ enabled: false }}>
+    <NavigationContainer
+      ref={container}
+      onReady={() => setReady(true)}
+      theme={themed}
+      documentTitle={{ enabled: false }}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Group

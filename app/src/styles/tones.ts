@@ -4,6 +4,7 @@ import { makeStyles } from './theme';
 /** Pairs of text and ground that keep their contrast in both themes. */
 export const TONES = {
   neutral: { text: 'muted', ground: 'fill' },
+  plain: { text: 'ink', ground: 'surface' },
   up: { text: 'up', ground: 'upSoft' },
   down: { text: 'down', ground: 'downSoft' },
   accent: { text: 'accent', ground: 'accentSoft' },

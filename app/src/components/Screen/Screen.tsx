@@ -1,5 +1,4 @@
-import { useScrollToTop } from '@react-navigation/native';
-import { type ReactNode, useRef, useState } from 'react';
+import { type ReactNode, type Ref, useState } from 'react';
 import {
   type NativeScrollEvent,
   type NativeSyntheticEvent,
@@ -21,6 +20,7 @@ interface ScreenProps {
   hero?: ReactNode;
   /** False when the child is a list that scrolls; see `useScrollProps`. */
   scroll?: boolean;
+  scrollRef?: Ref<ScrollView>;
   onRefresh?(): unknown;
   children: ReactNode;
 }
@@ -29,6 +29,7 @@ export function Screen({
   header,
   hero,
   scroll = true,
+  scrollRef,
   onRefresh,
   children,
 }: ScreenProps): ReactNode {
@@ -36,8 +37,6 @@ export function Screen({
   const { contentContainerStyle, ...scrollProps } = useScrollProps(onRefresh);
   const [heroMoved, setHeroMoved] = useState(false);
   const [heroGone, setHeroGone] = useState(false);
-  const scrollView = useRef<ScrollView>(null);
-  useScrollToTop(scrollView);
 
   function followHero(event: NativeSyntheticEvent<NativeScrollEvent>) {
     const { y } = event.nativeEvent.contentOffset;
@@ -55,7 +54,7 @@ export function Screen({
       )}
       {scroll ? (
         <ScrollView
-          ref={scrollView}
+          ref={scrollRef}
           onScroll={hero ? followHero : undefined}
           scrollEventThrottle={32}
           contentContainerStyle={[

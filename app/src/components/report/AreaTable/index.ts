@@ -1,0 +1,1 @@
+export { AreaTable } from './AreaTable';

@@ -1,0 +1,1 @@
+export { ProvinceRows } from './ProvinceRows';

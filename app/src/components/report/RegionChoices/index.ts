@@ -1,0 +1,1 @@
+export { RegionChoices } from './RegionChoices';

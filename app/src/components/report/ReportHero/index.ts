@@ -1,0 +1,1 @@
+export { ReportHero } from './ReportHero';

@@ -1,0 +1,1 @@
+export { ReportNoticeBanner } from './ReportNoticeBanner';

@@ -1,0 +1,1 @@
+export { ReportTitle } from './ReportTitle';

@@ -1,0 +1,1 @@
+export { TableHead } from './TableHead';

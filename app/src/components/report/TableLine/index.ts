@@ -1,0 +1,1 @@
+export { FIGURE_GROWTH, TableLine } from './TableLine';

@@ -1,0 +1,1 @@
+export { Temperature } from './Temperature';

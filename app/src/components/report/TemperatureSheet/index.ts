@@ -1,0 +1,1 @@
+export { TemperatureSheet } from './TemperatureSheet';
