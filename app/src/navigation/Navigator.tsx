@@ -47,6 +47,10 @@ export function Navigator(): ReactNode {
           <Stack.Screen name="Districts" component={lazyScreens.Districts} />
           <Stack.Screen name="RegionDay" component={lazyScreens.RegionDay} />
           <Stack.Screen name="Complex" component={lazyScreens.Complex} />
+          <Stack.Screen
+            name="ComplexDeals"
+            component={lazyScreens.ComplexDeals}
+          />
           <Stack.Screen name="Inbox" component={lazyScreens.Inbox} />
         </Stack.Group>
       </Stack.Navigator>

@@ -23,6 +23,10 @@ export const lazyScreens = {
   Complex: lazyScreen(
     async () => (await import('../screens/ComplexScreen')).ComplexScreen,
   ),
+  ComplexDeals: lazyScreen(
+    async () =>
+      (await import('../screens/ComplexDealsScreen')).ComplexDealsScreen,
+  ),
   Inbox: lazyScreen(
     async () => (await import('../screens/InboxScreen')).InboxScreen,
   ),

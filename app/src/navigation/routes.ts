@@ -1,4 +1,4 @@
-import type { Day } from '@jipkkachi/core';
+import type { ComplexQuery, Day } from '@jipkkachi/core';
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
@@ -16,7 +16,8 @@ export type StackParams = {
   DistrictReport: { regionCode: string; date: Day };
   Districts: { provinceCode: string };
   RegionDay: { regionCode: string; date?: Day };
-  Complex: { complexId: string; dealId?: string };
+  Complex: { complexId: string } & ComplexQuery;
+  ComplexDeals: StackParams['Complex'];
   Inbox: undefined;
 };
 

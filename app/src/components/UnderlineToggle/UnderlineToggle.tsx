@@ -7,7 +7,7 @@ import { useStyles } from './styles';
 interface UnderlineToggleProps<Value extends string> {
   options: readonly { value: Value; label: string }[];
   value: Value;
-  onChange(value: Value): void;
+  onChange(value: NoInfer<Value>): void;
 }
 
 export function UnderlineToggle<Value extends string>({
