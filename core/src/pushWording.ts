@@ -1,1 +1,182 @@
-export {};
+import { formatArea, formatFloor } from './areas.ts';
+import type { Alert, PushMessage } from './contracts/alerts.ts';
+import type { HistoryDepth, Language } from './contracts/common.ts';
+import type { Deal } from './contracts/deals.ts';
+import type { Report } from './contracts/reports.ts';
+import { formatDay } from './kst.ts';
+import {
+  formatChange,
+  formatCount,
+  formatPrice,
+  peakChange,
+} from './prices.ts';
+import { regionNames } from './regions.ts';
+import { isProvisional } from './temperature.ts';
+
+export type PushedDeal = Deal & HistoryDepth;
+
+export interface PushedAlert {
+  kind: Alert['kind'];
+  deal: PushedDeal;
+}
+
+export type MorningNews = HistoryDepth &
+  Pick<
+    Report,
+    | 'date'
+    | 'regionCode'
+    | 'dealCount'
+    | 'recordCount'
+    | 'temperature'
+    | 'temperatureInputs'
+  >;
+
+type PushText = Pick<PushMessage, 'title' | 'body'>;
+
+const counted = (count: number, noun: string): string =>
+  `${formatCount(count)} ${noun}${count === 1 ? '' : 's'}`;
+
+const ko = {
+  regions: regionNames('ko'),
+  dayFormat: 'M월 D일',
+  dayAndYearFormat: 'YYYY년 M월 D일',
+  record: '신고가',
+  newDeal: '새 거래',
+  direct: '직거래',
+  fromPeak: (change: string) => `전고점 대비 ${change}`,
+  atPeak: '전고점과 같은 가격',
+  since: (month: string) => `${month} 이후 기준`,
+  signed: (day: string) => `${day} 계약`,
+  moreDeals: (count: number) => `관심 단지 거래 ${formatCount(count)}건 더`,
+  andOthers: (count: number) => ` 외 ${formatCount(count)}건`,
+  seeInbox: '알림함에서 모두 확인하세요',
+  report: (region: string, day: string) => `${day} ${region} 아침 리포트`,
+  deals: (count: number) => `새 거래 ${formatCount(count)}건`,
+  records: (count: number) => `신고가 ${formatCount(count)}건`,
+  temperature: '시장 온도',
+  provisional: '잠정',
+};
+
+const en: typeof ko = {
+  regions: regionNames('en'),
+  dayFormat: 'MMM D',
+  dayAndYearFormat: 'MMM D, YYYY',
+  record: 'Record high',
+  newDeal: 'New deal',
+  direct: 'Direct deal',
+  fromPeak: change => `${change} from the previous peak`,
+  atPeak: 'Level with the previous peak',
+  since: month => `data since ${month}`,
+  signed: day => `Signed ${day}`,
+  moreDeals: count => `${counted(count, 'more deal')} in your favorites`,
+  andOthers: count => ` and ${counted(count, 'other')}`,
+  seeInbox: 'See them all in your inbox',
+  report: (region, day) => `Morning report · ${region} · ${day}`,
+  deals: count => counted(count, 'new deal'),
+  records: count => counted(count, 'record high'),
+  temperature: 'Market temperature',
+  provisional: 'provisional',
+};
+
+const WORDS = { ko, en };
+
+/** Longer than any real name, and keeps a push far below the size limit. */
+const MAX_NAME_LENGTH = 50;
+
+const shortened = (name: string): string => {
+  const letters = [...name];
+  return letters.length > MAX_NAME_LENGTH
+    ? `${letters.slice(0, MAX_NAME_LENGTH).join('')}…`
+    : name;
+};
+
+const joined = (separator: string, ...parts: (string | false)[]): string =>
+  parts.filter(Boolean).join(separator);
+
+/** A peak is only the highest that the backfill has reached so far. */
+const depthNote = (
+  { historyComplete, historySince }: HistoryDepth,
+  language: Language,
+): string =>
+  historyComplete || !historySince
+    ? ''
+    : ` (${WORDS[language].since(historySince)})`;
+
+/** The price comes before the name, which a lock screen may cut short. */
+const headline = ({ kind, deal }: PushedAlert, language: Language): string =>
+  `${WORDS[language][kind]} ${formatPrice(deal.priceManwon)} · ${shortened(deal.complexName)}`;
+
+function peakLine(deal: PushedDeal, language: Language): string {
+  if (deal.prevPeakManwon === null) return '';
+  const { atPeak, fromPeak } = WORDS[language];
+  const change = peakChange(deal.priceManwon, deal.prevPeakManwon);
+  return (
+    (change.direction === 'flat' ? atPeak : fromPeak(formatChange(change))) +
+    depthNote(deal, language)
+  );
+}
+
+export function wordAlertPush(
+  alert: PushedAlert,
+  language: Language,
+): PushText {
+  const { deal } = alert;
+  const words = WORDS[language];
+  const filedThatYear = deal.filedOn?.slice(0, 4) === deal.dealDate.slice(0, 4);
+  const dayFormat = filedThatYear ? words.dayFormat : words.dayAndYearFormat;
+  const particulars = joined(
+    ' · ',
+    formatArea(deal.areaM2, language),
+    deal.floor !== null && formatFloor(deal.floor, language),
+    deal.direct && words.direct,
+    words.signed(formatDay(deal.dealDate, dayFormat)),
+  );
+  return {
+    title: headline(alert, language),
+    body: joined('\n', peakLine(deal, language), particulars),
+  };
+}
+
+/** Stands for `count` alerts, and names one of them. */
+export function wordSummaryPush(
+  lead: PushedAlert,
+  count: number,
+  language: Language,
+): PushText {
+  const words = WORDS[language];
+  const example = joined(
+    '',
+    headline(lead, language),
+    count > 1 && words.andOthers(count - 1),
+    lead.kind === 'record' && depthNote(lead.deal, language),
+  );
+  return {
+    title: words.moreDeals(count),
+    body: `${example}\n${words.seeInbox}`,
+  };
+}
+
+export function wordMorningPush(
+  news: MorningNews,
+  language: Language,
+): PushText {
+  const words = WORDS[language];
+  const counts = joined(
+    ' · ',
+    words.deals(news.dealCount),
+    news.recordCount > 0 &&
+      words.records(news.recordCount) + depthNote(news, language),
+  );
+  const temperature = joined(
+    ' ',
+    `${words.temperature} ${news.temperature}`,
+    isProvisional(news.temperatureInputs) && `(${words.provisional})`,
+  );
+  return {
+    title: words.report(
+      words.regions.fullName(news.regionCode),
+      formatDay(news.date, words.dayFormat),
+    ),
+    body: `${counts}\n${temperature}`,
+  };
+}

@@ -58,9 +58,9 @@ create table alerts (
 -- What is still to be pushed. It is apart from the year of alerts, so that
 -- the table which every phone asks about stays small.
 create table pushes (
-  device_id uuid references devices on delete cascade,
   -- An alert's push has the alert's id.
-  id uuid,
+  id uuid primary key,
+  device_id uuid not null references devices on delete cascade,
   -- Null for the morning push.
   deal_id bigint,
   created_at timestamptz not null,
@@ -71,8 +71,8 @@ create table pushes (
   attempts integer not null default 0,
   -- Its place among the device's alerts of that day, once it has been due.
   placed_on date,
-  place integer,
-  primary key (device_id, id)
+  place integer
 );
+create index pushes_by_device on pushes (device_id);
 create index pushes_to_review on pushes (review_at);
 `;

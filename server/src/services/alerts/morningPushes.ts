@@ -1,0 +1,88 @@
+import { kstInstant, type Day, type MorningNews } from '@jipkkachi/core';
+import { selectRows, type Queryable } from '../../db/sql.ts';
+import { districtPrefix } from '../deals/dealColumns.ts';
+import { MORNING, morningPushDay } from './pushTimes.ts';
+
+/** Whether device `v` still lacks the push for report `r`. */
+const LACKS_PUSH = `v.morning_report and v.report_region_code = r.region_code
+  and v.morning_on < r.date`;
+
+/** Whether device `v` is owed the morning push of `day`, an SQL expression. */
+export const owedMorningPush = (day: string): string =>
+  `exists (select from reports r where r.date = ${day} and ${LACKS_PUSH})`;
+
+async function queueFor(
+  db: Queryable,
+  now: Date,
+  devices: string,
+  parameter: unknown,
+): Promise<number> {
+  const day = morningPushDay(now);
+  if (!day) return 0;
+  const { rowCount } = await db.query(
+    `with owed as (
+       update devices v set morning_on = $1 where ${devices} returning id)
+     insert into pushes (device_id, id, created_at, review_at)
+     select id, gen_random_uuid(), $2, $3 from owed`,
+    [day, kstInstant(day, MORNING), now, parameter],
+  );
+  return rowCount ?? 0;
+}
+
+/** Queues the device's morning push, if it is owed one. */
+export const queueMorningPush = (
+  db: Queryable,
+  deviceId: string,
+  now: Date,
+): Promise<number> =>
+  queueFor(db, now, `v.id = $4 and ${owedMorningPush('$1')}`, deviceId);
+
+/**
+ * The same for up to `limit` devices with a push address. The others get
+ * theirs when they ask, so a phone that is gone costs nothing.
+ */
+export const queueMorningPushes = (
+  db: Queryable,
+  limit: number,
+  now: Date,
+): Promise<number> =>
+  queueFor(
+    db,
+    now,
+    `v.id = any(array(
+       select owed.id from reports r cross join lateral (
+         select v.id from devices v
+         where v.push_token is not null and ${LACKS_PUSH}
+         order by v.morning_on limit $4 for no key update skip locked) owed
+       where r.date = $1 limit $4))`,
+    limit,
+  );
+
+/** By region code. A region with no report that day is left out. */
+export async function readMorningNews(
+  db: Queryable,
+  regionCodes: string[],
+  day: Day,
+): Promise<Map<string, MorningNews>> {
+  if (regionCodes.length === 0) return new Map();
+  const rows = await selectRows<MorningNews>(
+    db,
+    `with districts as materialized (
+       select region_code, count(*) as deals,
+              count(*) filter (where is_record) as records
+       from deals where is_news and filed_on = $1 and not cancelled
+       group by region_code)
+     select r.region_code as "regionCode", r.date, r.temperature,
+            r.temperature_inputs as "temperatureInputs",
+            sum(d.deals) as "dealCount", sum(d.records) as "recordCount",
+            max(h.history_since) as "historySince",
+            bool_and(h.history_complete is true) as "historyComplete"
+     from unnest($2::text[], $3::text[]) asked (code, prefix)
+     join reports r on r.region_code = asked.code and r.date = $1
+     join districts d on starts_with(d.region_code, asked.prefix)
+     left join district_histories h on h.region_code = d.region_code
+     group by r.region_code, r.date`,
+    [day, regionCodes, regionCodes.map(districtPrefix)],
+  );
+  return new Map(rows.map(news => [news.regionCode, news]));
+}

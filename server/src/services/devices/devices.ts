@@ -1,0 +1,84 @@
+import {
+  NATIONWIDE,
+  type Device,
+  type DeviceChanges,
+  type Registration,
+} from '@jipkkachi/core';
+import type { Context } from '../../context.ts';
+import type { DeviceRow } from '../../db/models/Device.ts';
+import { Refusal } from '../../refusal.ts';
+import { owedMorningPush } from '../alerts/morningPushes.ts';
+import { morningPushDay, quietUntil } from '../alerts/pushTimes.ts';
+import { withDevice } from './knownDevice.ts';
+
+const toDevice = ({ morningOn, ...row }: DeviceRow): Device => ({
+  ...row,
+  createdAt: row.createdAt.toISOString(),
+  lastSeenAt: row.lastSeenAt.toISOString(),
+});
+
+export async function changeDevice(
+  context: Context,
+  id: string,
+  changes: DeviceChanges,
+): Promise<Device> {
+  const { sequelize, models } = context.db;
+  const { reportRegionCode: region = NATIONWIDE } = changes;
+  if (region !== NATIONWIDE && !(await models.Region.findByPk(region))) {
+    throw new Refusal(400, 'reportRegionCode: No such region');
+  }
+  return withDevice(context, id, async (transaction, device) => {
+    const now = context.clock();
+    const fields = device.set({ ...changes, lastSeenAt: now }).changed() || [];
+    const changed = (...names: (keyof DeviceChanges)[]): boolean =>
+      names.some(name => fields.includes(name));
+    await device.save({ transaction });
+
+    if (changed('quietStart', 'quietEnd', 'pushToken')) {
+      await sequelize.query(
+        'update pushes set review_at = $2 where device_id = $1',
+        { transaction, bind: [id, now] },
+      );
+    }
+    // Someone who picks a region at noon is reading its report already.
+    if (
+      changed('reportRegionCode', 'morningReport') &&
+      !quietUntil(device, now)
+    ) {
+      await sequelize.query(
+        `update devices v set morning_on = $2
+         where v.id = $1 and ${owedMorningPush('$2')}`,
+        { transaction, bind: [id, morningPushDay(now)] },
+      );
+    }
+    return toDevice(device.get());
+  });
+}
+
+/** A repeat may bring a new push address, but never takes anything away. */
+export async function registerDevice(
+  context: Context,
+  { id, platform, pushToken }: Registration,
+): Promise<{ device: Device; isNew: boolean }> {
+  const now = context.clock();
+  const [row, isNew] = await context.db.models.Device.findCreateFind({
+    where: { id },
+    defaults: {
+      platform,
+      pushToken,
+      createdAt: now,
+      lastSeenAt: now,
+      // Its first morning push is the first whose time has not passed.
+      morningOn: morningPushDay(now) ?? undefined,
+    },
+  });
+  const device = isNew
+    ? toDevice(row.get())
+    : await changeDevice(context, id, pushToken ? { pushToken } : {});
+  return { device, isNew };
+}
+
+/** Its favorites, alerts and pushes go with it. */
+export async function resetDevice({ db }: Context, id: string): Promise<void> {
+  await db.models.Device.destroy({ where: { id } });
+}
