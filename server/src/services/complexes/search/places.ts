@@ -2,6 +2,8 @@ import { provinceCodeOf, REGIONS } from '@jipkkachi/core';
 import { normalize } from './spelling.ts';
 
 const SHORTEST_PLACE_NAME = 2;
+/** 경기도 성남시 분당구 정자동 */
+const ADDRESS_PARTS = 4;
 const UNIT = /(?:[시군구읍면동리도]|-(?:si|gun|gu|do))$/;
 
 /** "당산동5가" is also "당산동" and "당산"; "서울특별시" is also "서울시". */
@@ -33,17 +35,15 @@ export const districtNames = (districtCode: string): string[] =>
   );
 
 /** The text itself, and what is left as place names come off either end. */
-export function withoutPlaces(text: string, names: string[]): Set<string> {
+export function withoutPlaces(text: string, names: string[]): string[] {
   const rests = new Set([text]);
-  const typedNames = names.filter(name => text.includes(name));
-  // Each round takes off one name, and an address has each name only once.
-  for (let round = 0; round < typedNames.length; round++) {
+  for (let part = 0; part < ADDRESS_PARTS; part++) {
     for (const rest of [...rests]) {
-      for (const name of typedNames) {
+      for (const name of names) {
         if (rest.startsWith(name)) rests.add(rest.slice(name.length));
         if (rest.endsWith(name)) rests.add(rest.slice(0, -name.length));
       }
     }
   }
-  return rests;
+  return [...rests];
 }

@@ -14,40 +14,46 @@ import {
 const MAX_RESULTS = 50;
 
 /** How well a name matches; lower is better. */
-const RANK = { whole: 0, start: 1, inside: 2, words: 3, none: Infinity };
+const RANK = { whole: 0, start: 1, inside: 2, words: 3, none: 99 };
 /** Added where the match guesses at keys that are not typed yet. */
 const GUESS = 4;
 
 /** Prepares, once for each 동, the ranking of the names in it. */
 type Matcher = (neighborhood: Neighborhood) => (name: string) => number;
 
-function rankOf(pattern: RegExp, name: string): number {
-  const match = pattern.exec(name);
+/** What was typed, less some of the places in it. */
+interface Rest {
+  text: string;
+  pattern: RegExp;
+}
+
+function rankOf({ text, pattern }: Rest, name: string): number {
+  if (!text) return RANK.words;
+  const match = text.length <= name.length && pattern.exec(name);
   if (!match) return RANK.none;
   const [found, guessed] = match;
-  // Nothing but places was typed.
-  if (!found) return RANK.words;
   const partial = match.index === 0 ? RANK.start : RANK.inside;
   return (found === name ? RANK.whole : partial) + (guessed ? GUESS : 0);
 }
 
-function best<Item>(items: Item[], rank: (item: Item) => number): number {
-  let lowest = RANK.none;
-  for (const item of items) lowest = Math.min(lowest, rank(item));
-  return lowest;
-}
-
 /** One stretch of the name, with any places before or after it. */
 function phraseMatcher(spelling: string, penalty: number): Matcher {
-  const patterns = new Map<string, RegExp>();
-  const patternOf = (rest: string): RegExp => {
-    const pattern = patterns.get(rest) ?? new RegExp(typedPattern(rest));
-    patterns.set(rest, pattern);
-    return pattern;
-  };
+  const restsByPlaces = new Map<string, Rest[]>();
   return ({ placeNames }) => {
-    const rests = [...withoutPlaces(spelling, placeNames)].map(patternOf);
-    return name => best(rests, rest => rankOf(rest, name)) + penalty;
+    const places = placeNames.filter(place => spelling.includes(place));
+    const key = places.join();
+    const rests =
+      restsByPlaces.get(key) ??
+      withoutPlaces(spelling, places).map(text => ({
+        text,
+        pattern: new RegExp(typedPattern(text)),
+      }));
+    restsByPlaces.set(key, rests);
+    return name => {
+      let rank = RANK.none;
+      for (const rest of rests) rank = Math.min(rank, rankOf(rest, name));
+      return rank + penalty;
+    };
   };
 }
 
@@ -58,15 +64,16 @@ function wordMatcher(typed: string): Matcher {
     .filter(Boolean)
     .map(source => ({
       inName: new RegExp(source),
-      asPlace: new RegExp(`^(?:${source})`),
+      asPlace: new RegExp(`^(?:${source})`, 'm'),
     }));
   return ({ placeNames }) => {
+    const places = placeNames.join('\n');
     const isPlace: boolean[] = [];
     return name =>
       words.length > 0 &&
       words.every(
         ({ inName, asPlace }, index) =>
-          (isPlace[index] ??= placeNames.some(place => asPlace.test(place))) ||
+          (isPlace[index] ??= asPlace.test(places)) ||
           // A single word in a name is a phrase, and is ranked as one.
           (words.length > 1 && inName.test(name)),
       )
@@ -93,20 +100,20 @@ function nicknameMatcher(spelling: string): Matcher {
 
 /** Best rank first, then the shortest name, then by address. */
 function findAll(index: Neighborhood[], matchers: Matcher[]): Complex[] {
-  const found: { complex: Complex; rank: number; length: number }[] = [];
+  // Piles instead of a sort: two letters can match a third of the country.
+  const byRankAndLength: Complex[][][] = [];
   for (const neighborhood of index) {
     const rankers = matchers.map(matcher => matcher(neighborhood));
-    const rankName = (name: string): number =>
-      best(rankers, ranker => ranker(name));
     for (const { complex, names } of neighborhood.entries) {
-      const rank = best(names, rankName);
+      let rank = RANK.none;
+      for (const name of names) {
+        for (const ranker of rankers) rank = Math.min(rank, ranker(name));
+      }
       if (rank === RANK.none) continue;
-      found.push({ complex, rank, length: best(names, name => name.length) });
+      ((byRankAndLength[rank] ??= [])[names[0]!.length] ??= []).push(complex);
     }
   }
-  return found
-    .sort((a, b) => a.rank - b.rank || a.length - b.length)
-    .map(({ complex }) => complex);
+  return byRankAndLength.flat(2);
 }
 
 export function searchComplexes(

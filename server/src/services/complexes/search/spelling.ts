@@ -1,6 +1,6 @@
 import { disassemble } from 'es-hangul';
 
-/** How the letters, and the English words common in names, are read aloud. */
+/** One spelling for what sounds alike: English words, letters, and slips. */
 // prettier-ignore
 const READINGS: Record<string, string> = {
   castle: '캐슬', central: '센트럴', city: '시티', class: '클래스', edu: '에듀',
@@ -14,6 +14,8 @@ const READINGS: Record<string, string> = {
   i: '아이', j: '제이', k: '케이', l: '엘', m: '엠', n: '엔', o: '오', p: '피',
   q: '큐', r: '알', s: '에스', t: '티', u: '유', v: '브이', w: '더블유',
   x: '엑스', y: '와이', z: '제트', '&': '앤', '#': '샵',
+  레미안: '래미안', 맨숀: '맨션', 샾: '샵', 쎈트: '센트', 씨티: '시티',
+  케슬: '캐슬', 펠리스: '팰리스',
 };
 const READABLE = new RegExp(
   Object.keys(READINGS)
@@ -51,7 +53,7 @@ export const normalize = (text: string): string =>
     )
     .join('');
 
-/** The normal form and, if it has Latin letters, its reading in Hangul. */
+/** The normal form and, if that differs, how it is read aloud. */
 export function spellings(text: string): string[] {
   const written = normalize(text);
   const spoken = written.replace(READABLE, word => READINGS[word] ?? word);
