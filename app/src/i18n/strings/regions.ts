@@ -1,3 +1,68 @@
 import { defineStrings } from '../defineStrings';
 
-export const regions = defineStrings({ en: {}, ko: {} });
+export const regions = defineStrings({
+  en: {
+    provinces: 'Provinces',
+    districts: 'Cities and counties',
+    releasedOn: 'Released {{day}}',
+    wholeProvince: 'All of {{name}}',
+    noDeals: 'No deals',
+    search: {
+      label: 'Search complexes',
+      placeholder: 'Search complexes',
+      clear: 'Clear the search',
+      tooShort: 'Type at least two characters.',
+      found_one: '{{count}} complex',
+      found_other: '{{count}} complexes',
+      tooMany: 'The best {{count}} matches. Add a place to narrow them down.',
+      built: 'Built\u00a0{{year}}',
+      none: 'No complex matches',
+      hint: 'Try a place and a name (잠실 주공) or initials (ㅎㄹㅇㅅㅌ). A complex is listed once it has had a sale.',
+      offline: 'Search needs a connection. Your favorites still open.',
+    },
+    rankings: {
+      volume: 'By volume',
+      price: 'By price',
+      showAll: 'Show the top {{count}}',
+      showFewer: 'Show fewer',
+    },
+    quiet: {
+      title: 'No deals released on {{day}}',
+      never: 'New deals appear here on the morning after they are filed.',
+      goTo: 'See {{day}}',
+    },
+    showMore: 'Show more ({{count, grouped}} left)',
+  },
+  ko: {
+    provinces: '시·도',
+    districts: '시·군·구',
+    releasedOn: '{{day}} 공개',
+    wholeProvince: '{{name}} 전체',
+    noDeals: '거래 없음',
+    search: {
+      label: '단지 검색',
+      placeholder: '단지명, 동네, 초성 검색',
+      clear: '검색어 지우기',
+      tooShort: '두 글자 이상 입력해 주세요.',
+      found_one: '단지 {{count}}곳',
+      found_other: '단지 {{count}}곳',
+      tooMany: '{{count}}곳만 보여드려요. 동네 이름을 함께 입력해 보세요.',
+      built: '{{year}}년',
+      none: '찾는 단지가 없어요',
+      hint: '동네와 이름(잠실 주공)이나 초성(ㅎㄹㅇㅅㅌ)으로 찾아보세요. 매매 거래가 있었던 단지만 나와요.',
+      offline: '검색은 연결된 뒤에 할 수 있어요. 관심단지는 지금도 열려요.',
+    },
+    rankings: {
+      volume: '거래량 순위',
+      price: '가격 순위',
+      showAll: '{{count}}위까지 보기',
+      showFewer: '접기',
+    },
+    quiet: {
+      title: '{{day}}에 공개된 거래가 없어요',
+      never: '새 거래는 신고된 다음 날 아침에 여기에 나와요.',
+      goTo: '{{day}} 거래 보기',
+    },
+    showMore: '더 보기 ({{count, grouped}}건 남음)',
+  },
+});

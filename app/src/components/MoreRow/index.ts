@@ -1,0 +1,1 @@
+export { MoreRow } from './MoreRow';

@@ -1,0 +1,1 @@
+export { ResourceStatus } from './ResourceStatus';

@@ -1,0 +1,1 @@
+export { ComplexHero } from './ComplexHero';

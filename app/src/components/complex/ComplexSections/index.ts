@@ -1,0 +1,1 @@
+export { ComplexSections } from './ComplexSections';

@@ -1,0 +1,1 @@
+export { ContractRow } from './ContractRow';

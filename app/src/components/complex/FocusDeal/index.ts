@@ -1,0 +1,1 @@
+export { FocusDeal } from './FocusDeal';

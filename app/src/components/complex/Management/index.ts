@@ -1,0 +1,1 @@
+export { Management } from './Management';

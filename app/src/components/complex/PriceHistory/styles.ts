@@ -1,0 +1,14 @@
+import { makeStyles, space } from '../../../styles';
+
+export const PLOT_HEIGHT = 220;
+
+export const useStyles = makeStyles(({ colors }) => ({
+  history: { marginTop: space.sm },
+  // The chart brings margins of its own.
+  plot: { height: PLOT_HEIGHT, marginHorizontal: -space.md },
+  touched: {
+    paddingHorizontal: space.md,
+    borderRadius: space.md,
+    backgroundColor: colors.accentSoft,
+  },
+}));

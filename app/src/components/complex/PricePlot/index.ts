@@ -1,0 +1,1 @@
+export { PricePlot } from './PricePlot';

@@ -1,0 +1,47 @@
+import type { Deal } from '@jipkkachi/core';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { MoreRow } from '../../MoreRow';
+import { RowCard } from '../../RowCard';
+import { SectionTitle } from '../../SectionTitle';
+import { ContractRow } from '../ContractRow';
+
+const SHOWN = 5;
+
+interface RecentDealsProps {
+  deals: Deal[];
+  onFocus(dealId: string): void;
+  onShowAll(): void;
+}
+
+export function RecentDeals({
+  deals,
+  onFocus,
+  onShowAll,
+}: RecentDealsProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <>
+      <SectionTitle
+        title={t('complex.deals.title')}
+        note={t('complex.deals.order')}
+      />
+      <RowCard>
+        {deals.slice(0, SHOWN).map(deal => (
+          <ContractRow
+            key={deal.id}
+            deal={deal}
+            onPress={() => onFocus(deal.id)}
+          />
+        ))}
+        {deals.length > SHOWN && (
+          <MoreRow
+            label={t('complex.deals.showAll')}
+            icon="chevron-right"
+            onPress={onShowAll}
+          />
+        )}
+      </RowCard>
+    </>
+  );
+}

@@ -1,0 +1,1 @@
+export { RecentDeals } from './RecentDeals';

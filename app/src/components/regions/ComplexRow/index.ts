@@ -1,0 +1,1 @@
+export { ComplexRow } from './ComplexRow';

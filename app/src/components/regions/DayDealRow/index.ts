@@ -1,0 +1,1 @@
+export { DayDealRow } from './DayDealRow';

@@ -1,0 +1,1 @@
+export { DayDeals } from './DayDeals';

@@ -1,0 +1,1 @@
+export { LoadNotice } from './LoadNotice';

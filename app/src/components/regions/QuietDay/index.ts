@@ -1,0 +1,1 @@
+export { QuietDay } from './QuietDay';

@@ -1,0 +1,1 @@
+export { RegionRow } from './RegionRow';
