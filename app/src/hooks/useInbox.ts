@@ -1,7 +1,8 @@
 import type { Alert, AlertPage } from '@jipkkachi/core';
 import { createSelector } from '@reduxjs/toolkit';
 import { useMemo } from 'react';
-import { useAppDispatch, useAppSelector, type AppState } from '../store/hooks';
+import { useAppDispatch, useAppSelector } from '../store/hooks';
+import type { RootState } from '../store/openStore';
 import { markAlertRead, markAllAlertsRead } from '../store/userActions';
 import { usePaged, type Paged } from './usePaged';
 import { useResource, type Resource } from './useResource';
@@ -16,8 +17,8 @@ export interface Inbox {
 
 const selectReadHere = createSelector(
   [
-    (state: AppState) => state.device.queue,
-    (state: AppState) => state.session.readAlertIds,
+    (state: RootState) => state.device.queue,
+    (state: RootState) => state.session.readAlertIds,
   ],
   (queue, confirmed) =>
     new Set([

@@ -1,7 +1,5 @@
 import { useDispatch, useSelector } from 'react-redux';
-import type { AppStore } from './openStore';
-
-export type AppState = ReturnType<AppStore['getState']>;
+import type { AppStore, RootState } from './openStore';
 
 export const useAppDispatch = useDispatch.withTypes<AppStore['dispatch']>();
-export const useAppSelector = useSelector.withTypes<AppState>();
+export const useAppSelector = useSelector.withTypes<RootState>();

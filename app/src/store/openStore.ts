@@ -8,6 +8,9 @@ import { openStateStorage } from './storedState';
 import { createTurns } from './sync/turns';
 import type { ThunkContext } from './thunk';
 
+const reducer = combineSlices(deviceSlice, sessionSlice, queries);
+export type RootState = ReturnType<typeof reducer>;
+
 async function restoreStore(services: Services) {
   const [stateStorage, savedCopies] = await Promise.all([
     openStateStorage(services.openStorage('device')),
@@ -20,7 +23,7 @@ async function restoreStore(services: Services) {
     turns: { device: createTurns(), pages: createTurns() },
   };
   const store = configureStore({
-    reducer: combineSlices(deviceSlice, sessionSlice, queries),
+    reducer,
     preloadedState: { device: stateStorage.restored },
     middleware: defaults =>
       defaults({

@@ -6,6 +6,7 @@ import { useFormat } from '../../../hooks/useFormat';
 import type { Inbox } from '../../../hooks/useInbox';
 import { useOpenDeal } from '../../../hooks/useOpenDeal';
 import { useToday } from '../../../hooks/useToday';
+import { alertsByDay } from '../../../utils/alertsByDay';
 import { Banner } from '../../Banner';
 import { CardSlice } from '../../CardSlice';
 import { LoadingState } from '../../LoadingState';

@@ -14,6 +14,7 @@ const SOURCES = [
   'locations',
   'stations',
   'schools',
+  'regions',
   'outlines',
   'font',
 ] as const;
