@@ -3,7 +3,7 @@ import type { Database } from '../../db/database.ts';
 import { raiseDataVersion } from '../../db/dataVersion.ts';
 import { inTransaction, selectOne } from '../../db/sql.ts';
 import { messageOf } from '../../log.ts';
-import { readEntries, SHAPEFILE_PART } from './files/readEntries.ts';
+import { distinctFiles, readEntries } from './files/readEntries.ts';
 import type { ReportProgress } from './files/tables.ts';
 import type { Layout } from './layouts/layout.ts';
 import { rematch } from './linkNewComplexes.ts';
@@ -80,13 +80,6 @@ async function countMatches(
   }
   return imported;
 }
-
-/** An unzipped shapefile is read once, however many of its parts are named. */
-const distinctFiles = (files: string[]): string[] => [
-  ...new Map(
-    files.map(file => [file.replace(SHAPEFILE_PART, '.shp'), file]),
-  ).values(),
-];
 
 /** Each file is stored whole or not at all, whatever becomes of the others. */
 export async function importFiles(

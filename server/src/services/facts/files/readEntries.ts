@@ -17,8 +17,18 @@ export interface Entry {
   cells: Cells;
 }
 
-export const SHAPEFILE_PART = /\.(shp|shx|dbf|prj|cpg)$/i;
+const SHAPEFILE_PART = /\.(shp|dbf|shx|sbn|sbx|prj|cpg)$/i;
 const MAX_HEADER_ROW = 30;
+
+/** An unzipped shapefile is read once, however many of its parts are named. */
+export function distinctFiles(files: string[]): string[] {
+  const distinct = new Map<string, string>();
+  for (const file of files) {
+    const key = file.replace(SHAPEFILE_PART, '.dbf');
+    if (file === key || !distinct.has(key)) distinct.set(key, file);
+  }
+  return [...distinct.values()];
+}
 
 const filledCount = (row: string[]): number =>
   row.filter(cell => cell.trim()).length;

@@ -1,5 +1,4 @@
 import path from 'node:path';
-import { text } from 'node:stream/consumers';
 import type { Geometry } from 'geojson';
 import proj4 from 'proj4';
 import { openDbf, openShp } from 'shapefile';
@@ -22,11 +21,14 @@ export interface Feature {
 }
 
 /** What the publishers use, and what a shapefile with no .prj is taken for. */
-export const EPSG_5186 =
+const EPSG_5186 =
   '+proj=tmerc +lat_0=38 +lon_0=127 +k=1 +x_0=200000 +y_0=600000 +ellps=GRS80 +units=m';
 
 const hasExtension = ({ name }: Member, extension: string): boolean =>
   path.extname(name).toLowerCase() === extension;
+
+const textOf = (member: Member): Promise<string> =>
+  new Response(member.stream()).text();
 
 function partsOf(geometry: Geometry | null): number[][][][] {
   if (geometry?.type === 'Polygon') return [geometry.coordinates];
@@ -47,12 +49,12 @@ async function* readShapefile(
   );
   if (!dbf) throw new BadFile(`${shp.name} has no .dbf file beside it`);
 
-  const projection = proj4(prj ? await text(prj.stream()) : EPSG_5186, 'WGS84');
+  const projection = proj4(prj ? await textOf(prj) : EPSG_5186, 'WGS84');
   const toPoint = (position: Position): Point => {
     const [lng, lat] = projection.forward(position);
     return { lng, lat };
   };
-  const isUtf8 = cpg && /utf-?8|65001/i.test(await text(cpg.stream()));
+  const isUtf8 = cpg && /utf-?8|65001/i.test(await textOf(cpg));
   const records = await openDbf(dbf.stream(), {
     encoding: isUtf8 ? 'utf-8' : 'windows-949',
   });

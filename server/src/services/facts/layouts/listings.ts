@@ -91,6 +91,10 @@ export const kaptBasics = defineLayout({
   storage,
 });
 
+/** 나머지주소 holds the lot, the name, or the road's building number again. */
+const lotIn = (remainder: string, roadAddress: string): string =>
+  roadAddress.endsWith(` ${remainder.split(' ')[0]}`) ? '' : remainder;
+
 export const seoulComplexes = defineLayout({
   kind: 'Seoul complexes',
   columns: {
@@ -99,6 +103,7 @@ export const seoulComplexes = defineLayout({
     kapt도로명주소: textCell,
     '주소(시군구)': textCell,
     '주소(읍면동)': textCell,
+    나머지주소: textCell,
     'k-사용검사일-사용승인일': yearCell,
     'k-세대타입(분양형태)': textCell,
     'k-전체세대수': countCell,
@@ -108,14 +113,14 @@ export const seoulComplexes = defineLayout({
     좌표X: degreesCell,
     좌표Y: degreesCell,
   },
-  optional: ['k-세대타입(분양형태)'],
+  optional: ['나머지주소', 'k-세대타입(분양형태)'],
   read: row =>
     readListing({
       source: 'seoul',
       code: row['k-아파트코드'],
       name: row['k-아파트명'],
       address: parseAddress(
-        `서울 ${row['주소(시군구)']} ${row['주소(읍면동)']}`,
+        `서울 ${row['주소(시군구)']} ${row['주소(읍면동)']} ${lotIn(row.나머지주소, row.kapt도로명주소)}`,
         row.kapt도로명주소,
       ),
       yearBuilt: row['k-사용검사일-사용승인일'],

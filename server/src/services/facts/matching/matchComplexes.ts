@@ -32,6 +32,7 @@ export interface Match {
 
 interface Candidate extends Omit<Match, 'certain'> {
   foundBy: AddressPart;
+  rental: boolean;
   sameName: boolean;
   likeName: boolean;
 }
@@ -85,7 +86,7 @@ function compare(
   const ours = reduceName(complex.name, places);
   const theirs = reduceName(listing.name, places);
   const sameName = isSameName(ours, theirs);
-  const likeName = isLikeName(ours, theirs);
+  const likeName = sameName || isLikeName(ours, theirs);
 
   // A rental block often shares its address with the flats that are sold.
   if ((foundBy === 'dongs' || listing.rental) && !sameName) return null;
@@ -94,8 +95,8 @@ function compare(
     return null;
   }
   if (numbersConflict(ours, theirs)) return null;
-  const { code } = listing;
-  return { complexId: complex.id, code, foundBy, sameName, likeName };
+  const { code, rental } = listing;
+  return { complexId: complex.id, code, foundBy, rental, sameName, likeName };
 }
 
 const isOneListing = (candidates: Candidate[]): boolean =>
@@ -111,9 +112,10 @@ function candidatesFor(
       .flatMap(key => listingsAt.get(key) ?? [])
       .flatMap(listing => compare(complex, listing, part) ?? []);
     if (found.length === 0) continue;
+    const forSale = found.filter(({ rental }) => !rental);
     const narrowed = [
-      found.filter(({ sameName }) => sameName),
-      found.filter(({ likeName }) => likeName),
+      forSale.filter(({ sameName }) => sameName),
+      forSale.filter(({ likeName }) => likeName),
     ];
     return narrowed.find(isOneListing) ?? found;
   }
