@@ -1,6 +1,7 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { Provider } from 'react-redux';
 import { usePlatform } from '../hooks/usePlatform';
+import { countOpens } from './countOpens';
 import { NoticeToasts } from './NoticeToasts';
 import { openStore, type AppStore } from './openStore';
 import { keepInSync } from './sync/keepInSync';
@@ -19,6 +20,10 @@ export function DataProvider({ children }: DataProviderProps): ReactNode {
     openStore(platform).then(setStore, setStorageError);
   }, [platform]);
   useEffect(() => store && keepInSync(store, platform), [store, platform]);
+  useEffect(
+    () => store && countOpens(store, platform.clock),
+    [store, platform],
+  );
 
   // The error boundary above offers the retry.
   if (storageError) throw storageError;

@@ -1,14 +1,13 @@
-import { appOpened, ratingPrompted } from './deviceSlice';
+import { ratingPrompted } from './deviceSlice';
 import { storeState, type Thunk } from './thunk';
 
 const OPENS_BEFORE_PROMPT = 5;
 const MS_BETWEEN_PROMPTS = 90 * 24 * 60 * 60 * 1000;
 
-/** Counts an open of the app, and offers the review sheet if it is due. */
-export const countOpen =
+/** Offers the review sheet if it is due. */
+export const offerRating =
   (): Thunk =>
   async (dispatch, getState, { clock, requestReview }) => {
-    dispatch(appOpened());
     const { openCount, ratingPromptedAt, wasPermissionAsked } =
       getState().device;
     const now = clock();

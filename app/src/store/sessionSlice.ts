@@ -43,6 +43,7 @@ export const sessionSlice = createSlice({
       state.isPermitted = payload;
     },
     syncEnded(state, { payload }: PayloadAction<FailureKind | undefined>) {
+      if (state.syncFailure && !payload) state.wasOutageAnnounced = false;
       state.syncFailure = payload;
     },
     noticeRaised(state, { payload }: PayloadAction<Notice>) {

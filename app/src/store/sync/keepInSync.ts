@@ -4,26 +4,18 @@ import type { Services, Unsubscribe } from '../../services/platform';
 import { onPushTap } from '../../services/pushTaps';
 import { openPush } from '../openPush';
 import type { AppStore } from '../openStore';
-import { countOpen } from '../rating';
 import { refreshEverything, syncDevice } from './refresh';
 
 /** A server that comes back sends no event, unlike a connection. */
 const RETRY_MS = 30_000;
 /** A morning's pushes arrive together, and need one refresh. */
 const PUSH_BURST_MS = 300;
-/** Coming back sooner, as from the share sheet, is not opening the app. */
-const AWAY_BEFORE_NEW_OPEN_MS = 30 * 60 * 1000;
 
-function onForeground(
-  { clock }: Services,
-  listener: (awayMs: number) => void,
-): Unsubscribe {
-  let leftAt: Date | undefined;
+const isInUse = (): boolean => AppState.currentState === 'active';
+
+function onForeground(listener: () => void): Unsubscribe {
   const subscription = AppState.addEventListener('change', state => {
-    if (state === 'background') leftAt = clock();
-    if (state !== 'active') return;
-    listener(leftAt ? clock().getTime() - leftAt.getTime() : 0);
-    leftAt = undefined;
+    if (state === 'active') listener();
   });
   return () => subscription.remove();
 }
@@ -59,26 +51,16 @@ export function keepInSync(
 ): Unsubscribe {
   const refresh = () => void dispatch(refreshEverything());
 
-  // iOS also mounts the app for a background fetch, which nobody opened.
-  let wasOpened = AppState.currentState === 'active';
-  if (wasOpened) {
-    void dispatch(countOpen());
-    void dispatch(syncDevice());
-  }
+  // iOS also mounts the app for a background fetch.
+  if (isInUse()) void dispatch(syncDevice());
 
   const retries = setInterval(() => {
-    const isInUse = AppState.currentState === 'active';
-    if (isInUse && getState().session.syncFailure) refresh();
+    if (isInUse() && getState().session.syncFailure) refresh();
   }, RETRY_MS);
 
   const stops = [
     () => clearInterval(retries),
-    onForeground(services, awayMs => {
-      if (!wasOpened || awayMs >= AWAY_BEFORE_NEW_OPEN_MS)
-        void dispatch(countOpen());
-      wasOpened = true;
-      refresh();
-    }),
+    onForeground(refresh),
     onReconnect(refresh),
     onPushBurst(services, refresh),
     onPushTap(services, push => void dispatch(openPush(push))),

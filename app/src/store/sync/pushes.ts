@@ -1,13 +1,14 @@
 import { pushesAcknowledged, pushShown } from '../deviceSlice';
 import { currentApi, type Thunk } from '../thunk';
+import { pushAddress } from './registration';
 
 /** How alerts reach a device with no push address. */
 export const collectPushes: Thunk = async (
   dispatch,
   getState,
-  { notifications, pushGateway },
+  { notifications },
 ) => {
-  if (await pushGateway?.getToken()) return;
+  if (await dispatch(pushAddress)) return;
   if (!(await notifications.isPermitted())) return;
 
   const api = dispatch(currentApi());

@@ -1,5 +1,5 @@
 import { saveFavoritePages } from '../copies';
-import { favoritesReceived } from '../deviceSlice';
+import { favoritesReceived, selectFavorites } from '../deviceSlice';
 import { repliesOutdated } from '../queries';
 import { fellBackOnSavedData, permissionRead } from '../sessionSlice';
 import { currentApi, storeState, type Thunk } from '../thunk';
@@ -29,7 +29,7 @@ export const syncDevice =
     dispatch(permissionRead(await notifications.isPermitted()));
     if (await dispatch(exchange(fetchDeviceData))) {
       void dispatch(keepFavoritesOffline);
-    } else if (getState().device.favoritesMirror.length > 0) {
+    } else if (selectFavorites(getState()).length > 0) {
       dispatch(fellBackOnSavedData());
     }
   };

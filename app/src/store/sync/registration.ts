@@ -6,13 +6,20 @@ import { inboxOutdated, repliesOutdated } from '../queries';
 import { noticeRaised } from '../sessionSlice';
 import { currentApi, storeState, type Thunk } from '../thunk';
 
+/** A gateway that fails leaves the app to collect its pushes. */
+export const pushAddress: Thunk<Promise<string | null>> = async (
+  _dispatch,
+  _getState,
+  { pushGateway },
+) => pushGateway?.getToken().catch(() => null) ?? null;
+
 /** Sends what only the phone knows; the reply has the server's settings. */
 export const updateDevice =
   (settings?: Partial<DeviceSettings> | null): Thunk =>
-  async (dispatch, getState, { device, pushGateway }) => {
+  async (dispatch, getState, { device }) => {
     const confirmed = await dispatch(currentApi()).changeDevice({
       ...settings,
-      pushToken: (await pushGateway?.getToken()) ?? null,
+      pushToken: await dispatch(pushAddress),
       language: device.language,
       reportRegionCode: getState().device.lastRegionCode,
     });
@@ -20,16 +27,12 @@ export const updateDevice =
   };
 
 /** A device that the server forgot gets its old settings back. */
-export const register: Thunk = async (
-  dispatch,
-  getState,
-  { device, pushGateway },
-) => {
+export const register: Thunk = async (dispatch, getState, { device }) => {
   // The server must never know an id that a restart would lose.
   await dispatch(storeState());
   await dispatch(currentApi()).registerDevice({
     platform: device.os,
-    pushToken: await pushGateway?.getToken(),
+    pushToken: await dispatch(pushAddress),
   });
   await dispatch(updateDevice(getState().device.settings));
   // An inbox asked for before now was refused.

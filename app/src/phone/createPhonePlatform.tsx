@@ -36,7 +36,7 @@ export function createPhonePlatform(apiUrl: string): Platform {
     requestReview,
     // Skia is linked into the app, and starts when it is first imported.
     loadSkia: () => Promise.resolve(),
-    Gradient: LinearGradient,
+    Gradient: props => <LinearGradient {...props} />,
     TimePicker: os === 'ios' ? IosTimePicker : AndroidTimePicker,
   };
 }
