@@ -11,20 +11,20 @@ export type Month = string;
 export type TimeOfDay = string;
 export type Clock = () => Date;
 
-const DAY_FORMAT = 'YYYY-MM-DD';
+const KST_OFFSET_MS = 9 * 60 * 60 * 1000;
 
 // A fixed shift: Korea has no summer time, and dayjs's timezone plugin is
 // wrong on Hermes.
-const inKorea = (instant: Date | string): dayjs.Dayjs =>
-  dayjs.utc(instant).add(9, 'hour');
+const inKorea = (instant: Date | string): string =>
+  new Date(new Date(instant).getTime() + KST_OFFSET_MS).toISOString();
 
 export const systemClock: Clock = () => new Date();
 
 export const kstDay = (instant: Date | string): Day =>
-  inKorea(instant).format(DAY_FORMAT);
+  inKorea(instant).slice(0, 10);
 
 export const kstTime = (instant: Date | string): TimeOfDay =>
-  inKorea(instant).format('HH:mm');
+  inKorea(instant).slice(11, 16);
 
 export const kstInstant = (day: Day, time: TimeOfDay): Date =>
   new Date(`${day}T${time}:00+09:00`);
@@ -36,7 +36,7 @@ export const formatDay = (day: Day, template: string): string =>
 export const weekdayOf = (day: Day): number => dayjs.utc(day).day();
 
 export const addDays = (day: Day, count: number): Day =>
-  dayjs.utc(day).add(count, 'day').format(DAY_FORMAT);
+  dayjs.utc(day).add(count, 'day').format('YYYY-MM-DD');
 
 export const daysBetween = (from: Day, to: Day): number =>
   dayjs.utc(to).diff(dayjs.utc(from), 'day');

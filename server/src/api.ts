@@ -1,7 +1,6 @@
 import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';
 import express, { type Express } from 'express';
-import helmet from 'helmet';
 import type { Context } from './context.ts';
 import {
   answerErrors,
@@ -10,11 +9,12 @@ import {
 } from './middleware/errors.ts';
 import { rateLimits } from './middleware/rateLimits.ts';
 import { createReplyCache } from './middleware/replyCache.ts';
+import { replyHeaders } from './middleware/replyHeaders.ts';
 import { complexRoutes } from './routes/complexes.ts';
 import { deviceRoutes } from './routes/devices.ts';
-import { healthRoutes } from './routes/health.ts';
+import { getHealth } from './routes/health.ts';
 import { regionRoutes } from './routes/regions.ts';
-import { reportRoutes } from './routes/reports.ts';
+import { getReport } from './routes/reports.ts';
 
 export interface RunningApi {
   port: number;
@@ -33,10 +33,11 @@ export function createApi(context: Context): Express {
   return express()
     .set('trust proxy', config.TRUST_PROXY)
     .set('etag', false)
-    .use(helmet())
-    .use(healthRoutes(context))
+    .disable('x-powered-by')
+    .use(replyHeaders)
+    .get('/health', getHealth(context))
     .use(rateLimits(config.API_REQUESTS_PER_MINUTE))
-    .use(reportRoutes(context, cached))
+    .get('/reports', getReport(context, cached))
     .use('/devices', deviceRoutes(context))
     .use(regionRoutes(context, cached))
     .use(complexRoutes(context, cached))

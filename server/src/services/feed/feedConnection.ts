@@ -58,7 +58,7 @@ export class FeedConnection {
   /** `read` runs before the next request starts, so it can stop that one. */
   get<Result>(
     address: PageAddress,
-    read: (body: string, status: number) => Result,
+    read: (body: string, status: number) => Promise<Result>,
   ): Promise<Result> {
     return this.queue.add(
       async () => {

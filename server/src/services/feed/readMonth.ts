@@ -27,9 +27,11 @@ const readPage = (
   feed: FeedConnection,
   address: PageAddress,
 ): Promise<Page<Row>> =>
-  feed.get(address, (body, status) => {
+  feed.get(address, async (body, status) => {
     try {
-      return parsePage(body, status, item => readSale(item, address.month));
+      return await parsePage(body, status, item =>
+        readSale(item, address.month),
+      );
     } catch (error) {
       if (error instanceof FeedError && error.fault !== 'passing') {
         feed.stop(error);
