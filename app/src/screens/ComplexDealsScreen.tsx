@@ -60,6 +60,7 @@ export function ComplexDealsScreen({
                     ? t(`common.bands.${filter.band}`)
                     : `${filter.size}㎡`,
                   t('complex.deals.order'),
+                  t('complex.deals.change'),
                 )}
               />
             )}

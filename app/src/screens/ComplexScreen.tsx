@@ -8,7 +8,7 @@ import { FavoriteHeart } from '../components/favorites/FavoriteHeart';
 import { ResourceStatus } from '../components/ResourceStatus';
 import { Screen } from '../components/Screen';
 import { ScreenHeader } from '../components/ScreenHeader';
-import { useComplex } from '../hooks/useComplex';
+import { useComplexPage } from '../hooks/useComplexPage';
 import type { StackProps } from '../navigation/routes';
 
 export function ComplexScreen({
@@ -16,13 +16,13 @@ export function ComplexScreen({
   navigation,
 }: StackProps<'Complex'>): ReactNode {
   const { t } = useTranslation();
-  const { complexId, ...query } = route.params;
-  const page = useComplex(complexId, query);
+  const { complexId, dealId } = route.params;
+  const page = useComplexPage({ route, navigation });
   const complex = page.data;
 
   const scrollView = useRef<ScrollView>(null);
   const scrollToDeal = () => void scrollView.current?.scrollTo({ y: 0 });
-  useEffect(scrollToDeal, [complexId, query.dealId]);
+  useEffect(scrollToDeal, [complexId, dealId]);
 
   return (
     <Screen
@@ -42,12 +42,12 @@ export function ComplexScreen({
       {complex && (
         <ComplexSections
           complex={complex}
-          query={query}
+          query={page.query}
           isSubstitute={page.isSubstitute}
           hasFailed={Boolean(page.failure)}
-          onFilter={navigation.setParams}
-          onFocus={dealId => {
-            navigation.setParams({ dealId });
+          onFilter={page.filterBy}
+          onFocus={id => {
+            page.focusOn(id);
             scrollToDeal();
           }}
           onShowAllDeals={() =>

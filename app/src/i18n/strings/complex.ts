@@ -50,6 +50,7 @@ export const complex = defineStrings({
     deals: {
       title: 'Deals',
       order: 'By contract date',
+      change: "▲▼ from the size band's previous peak",
       showAll: 'See all deals',
       moreFailed: "Couldn't load more. Try again",
     },
@@ -142,6 +143,7 @@ export const complex = defineStrings({
     deals: {
       title: '거래 내역',
       order: '계약일순',
+      change: '▲▼ 같은 면적대의 이전 최고가 대비',
       showAll: '거래 내역 모두 보기',
       moreFailed: '더 불러오지 못했어요. 다시 시도',
     },

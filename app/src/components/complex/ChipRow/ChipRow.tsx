@@ -42,7 +42,7 @@ export function ChipRow<Value>({
             <Chip
               label={option.label}
               selected={selected}
-              onPress={() => selected || onChange(option.value)}
+              onPress={() => onChange(option.value)}
             />
           </View>
         );

@@ -1,8 +1,11 @@
 import {
+  addDays,
   CHART_RANGE_DAYS,
   type ChartRange,
   type ComplexDetail,
+  type Day,
   daysBetween,
+  firstDayOf,
   formatPrice,
 } from '@jipkkachi/core';
 import { type ReactNode, useState } from 'react';
@@ -31,6 +34,16 @@ const openingRange = ({ focus, date }: ComplexDetail): ChartRange =>
   focus && daysBetween(focus.dealDate, date) > CHART_RANGE_DAYS['3y']
     ? 'all'
     : '3y';
+
+/** Months that were never read must not look like months without a deal. */
+function firstDayShown(
+  { date, historySince }: ComplexDetail,
+  range: ChartRange,
+): Day {
+  if (range === 'all' || !historySince) return date;
+  const daysRead = daysBetween(firstDayOf(historySince), date);
+  return addDays(date, -Math.min(daysRead, CHART_RANGE_DAYS[range]));
+}
 
 export function PriceHistory({
   complex,
@@ -66,6 +79,7 @@ export function PriceHistory({
         {isDrawn && width > 0 && (
           <PricePlot
             chart={chart}
+            firstDay={firstDayShown(complex, range)}
             lastDay={complex.date}
             peakManwon={peak?.priceManwon}
             focusId={focus?.id}

@@ -20,6 +20,7 @@ import {
   type Position,
   priceDomain,
 } from '../../../utils/chartScales';
+import { TouchMarker } from '../TouchMarker';
 import { describeChart } from './describeChart';
 import { type PlotRow, plotRows } from './plotRows';
 
@@ -28,6 +29,8 @@ const WIDTH_PER_TICK = 75;
 
 interface PricePlotProps {
   chart: PriceChart;
+  /** The axis starts here or at the first deal, whichever is earlier. */
+  firstDay: Day;
   lastDay: Day;
   peakManwon: number | undefined;
   focusId: string | undefined;
@@ -39,6 +42,7 @@ interface PricePlotProps {
 
 export const PricePlot = memo(function PricePlot({
   chart,
+  firstDay,
   lastDay,
   peakManwon,
   focusId,
@@ -53,6 +57,7 @@ export const PricePlot = memo(function PricePlot({
   const drawnAt = useRef(new WeakMap<ChartPoint, Position>());
 
   const rows = plotRows(chart, {
+    firstDay,
     lastDay,
     focusId,
     mostTicks: Math.floor(width / WIDTH_PER_TICK),
@@ -135,14 +140,12 @@ export const PricePlot = memo(function PricePlot({
         selectedIndex={rows.findIndex(
           ({ deal }) => deal && deal.id === touchedId,
         )}
-        renderActiveDot={({ x, y }) => (
-          <Circle
-            cx={x}
-            cy={y}
-            r={9}
-            fill="none"
-            stroke={colors.accent}
-            strokeWidth={2.5}
+        renderActiveDot={({ x, y, value }) => (
+          <TouchMarker
+            x={x}
+            y={y}
+            label={formatPrice(value ?? 0)}
+            chartWidth={width}
           />
         )}
       />

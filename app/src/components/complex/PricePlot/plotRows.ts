@@ -21,6 +21,7 @@ export type PlotRow = {
 };
 
 interface PlotOptions {
+  firstDay: Day;
   lastDay: Day;
   focusId: string | undefined;
   mostTicks: number;
@@ -33,14 +34,15 @@ interface PlotOptions {
  */
 export function plotRows(
   { points, median }: PriceChart,
-  { lastDay, focusId, mostTicks, monthTemplate }: PlotOptions,
+  { firstDay, lastDay, focusId, mostTicks, monthTemplate }: PlotOptions,
 ): PlotRow[] {
-  const days = daysBetween(median[0]?.date ?? lastDay, lastDay);
-  const firstDay = addDays(
-    lastDay,
-    -Math.max(SHORTEST_AXIS_DAYS, Math.ceil(days * AXIS_STRETCH)),
+  const days = Math.max(
+    SHORTEST_AXIS_DAYS,
+    daysBetween(firstDay, lastDay),
+    daysBetween(median[0]?.date ?? lastDay, lastDay),
   );
-  const tickDays = timeTicks(firstDay, lastDay, mostTicks);
+  const axisStart = addDays(lastDay, -Math.ceil(days * AXIS_STRETCH));
+  const tickDays = timeTicks(axisStart, lastDay, mostTicks);
   const areYears = tickDays.every(day => day.endsWith('-01-01'));
   const ticks = tickDays.map(day => ({
     date: new Date(day),
@@ -56,7 +58,7 @@ export function plotRows(
   ];
   return [
     ...ticks,
-    rowOn(firstDay),
+    rowOn(axisStart),
     ...median.map(at => ({ ...rowOn(at.date), median: at.priceManwon })),
     ...focusLast.map(deal => ({
       ...rowOn(deal.dealDate),

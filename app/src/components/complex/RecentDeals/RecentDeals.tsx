@@ -20,14 +20,16 @@ export function RecentDeals({
   onShowAll,
 }: RecentDealsProps): ReactNode {
   const { t } = useTranslation();
+  const shown = deals.slice(0, SHOWN);
+  const hasChanges = shown.some(deal => deal.prevPeakManwon !== null);
   return (
     <>
       <SectionTitle
         title={t('complex.deals.title')}
-        note={t('complex.deals.order')}
+        note={hasChanges ? t('complex.deals.change') : undefined}
       />
       <RowCard>
-        {deals.slice(0, SHOWN).map(deal => (
+        {shown.map(deal => (
           <ContractRow
             key={deal.id}
             deal={deal}

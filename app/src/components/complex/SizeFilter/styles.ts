@@ -2,5 +2,5 @@ import { StyleSheet } from 'react-native';
 import { space } from '../../../styles';
 
 export const styles = StyleSheet.create({
-  filter: { marginTop: -space.xs, marginBottom: space.sm },
+  filter: { gap: 2, marginTop: -space.xs, marginBottom: space.sm },
 });

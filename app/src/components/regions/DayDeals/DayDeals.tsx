@@ -5,6 +5,7 @@ import { SectionList } from 'react-native';
 import { useDealPlace } from '../../../hooks/useDealPlace';
 import { useRegionDeals } from '../../../hooks/useMoreDeals';
 import type { Resource } from '../../../hooks/useResource';
+import { joinFacts } from '../../../i18n/format';
 import { CardSlice } from '../../CardSlice';
 import { MoreRow } from '../../MoreRow';
 import { ResourceStatus } from '../../ResourceStatus';
@@ -105,6 +106,13 @@ export function DayDeals({
             {day.date === day.today.date && (
               <LoadNotice status={day.today} date={day.date} />
             )}
+            <Text variant="caption" color="muted" style={styles.summary}>
+              {joinFacts(
+                t('common.deals', { count: day.dealCount }),
+                t('common.records', { count: day.recordCount }),
+                t('complex.deals.change'),
+              )}
+            </Text>
             <Rankings day={day} />
           </>
         ) : null

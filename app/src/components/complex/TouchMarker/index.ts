@@ -1,0 +1,1 @@
+export { TouchMarker } from './TouchMarker';
