@@ -26,9 +26,9 @@ test('a record card carries its evidence, and opens its complex', async () => {
     [
       '1 대치푸른숲 Direct deal Gangnam-gu, Seoul · 대치동',
       '33억 ▲ 3억 · 10.0% Net 76.79㎡ (23.2 pyeong) · 9F · Contract Jul 28',
+      'Highest since 2025-09',
       'Previous peak 30억 Mar 14, 2026 · Net 84.97㎡ (25.7 pyeong) · 18F',
       'Same-size peak 25억 ▲ 32.0% Jan 20, 2026 · Net 76.5㎡ (23.1 pyeong) · 12F',
-      'Highest since 2025-09',
     ].join(' '),
   );
   expect(await wordsOf(recordCard(app, '마포한빛타운'))).not.toMatch(
@@ -48,7 +48,7 @@ test('the gauge gives its inputs, and why it is provisional', async () => {
   await app.sees(/^Provisional$/);
 
   await app.tap('How market temperature is worked out');
-  await app.sees('only 0 of the 4 earlier weeks');
+  await app.sees('needs 4 earlier weeks, and has 0');
   await app.sees('fewer than 30 deals');
 });
 

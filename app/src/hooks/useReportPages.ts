@@ -4,7 +4,7 @@ import { useReport } from './useReport';
 import type { Resource } from './useResource';
 import { useToday } from './useToday';
 
-export interface ReportPages extends Omit<Resource<unknown>, 'data'> {
+export interface ReportPages extends Resource<unknown> {
   regionCode: string;
   report: Report | undefined;
   noReport: NoReport | undefined;
@@ -39,7 +39,8 @@ export function useReportPages(
     setStep({ regionCode, madeOn: today, date: undefined });
   }
 
-  const { data, ...resource } = useReport(regionCode, step.date);
+  const resource = useReport(regionCode, step.date);
+  const { data } = resource;
   const report = data && 'date' in data ? data : undefined;
   const latestDate = report?.nextDate === null ? report.date : step.latestDate;
 

@@ -11,14 +11,20 @@ export async function buildPage() {
   const { NODE_ENV } = process.env;
   // Vite goes by this, and Vitest has set it to "test".
   process.env.NODE_ENV = 'production';
-  await build(
-    mergeConfig(pageConfig('production'), {
-      root: fileURLToPath(new URL('page', import.meta.url)),
-      build: { outDir, reportCompressedSize: false },
-    }),
-  );
-  if (NODE_ENV) process.env.NODE_ENV = NODE_ENV;
-  return outDir;
+  try {
+    await build(
+      mergeConfig(pageConfig('production'), {
+        root: fileURLToPath(new URL('page', import.meta.url)),
+        build: { outDir, reportCompressedSize: false },
+      }),
+    );
+    return outDir;
+  } catch (error) {
+    await rm(outDir, { recursive: true });
+    throw error;
+  } finally {
+    if (NODE_ENV) process.env.NODE_ENV = NODE_ENV;
+  }
 }
 
 export default async function setup(project) {

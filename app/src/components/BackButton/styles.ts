@@ -3,5 +3,9 @@ import { space } from '../../styles';
 
 export const styles = StyleSheet.create({
   // Lines the chevron, not its target, up with the content below.
-  onGutter: { marginLeft: -space.md, marginRight: -space.sm },
+  onGutter: {
+    flexDirection: 'row',
+    marginLeft: -space.md,
+    marginRight: -space.sm,
+  },
 });

@@ -20,13 +20,13 @@ export function PeakEvidence({ deal }: PeakEvidenceProps): ReactNode {
   const depth = deal.isRecord ? 'highestSince' : 'comparedSince';
 
   const line = (label: string, peak: Peak, change?: ReactNode) => (
-    <View style={styles.line}>
+    <View>
       <Text variant="caption" color="muted">
         {label}{' '}
         <Text variant="captionStrong">{formatPrice(peak.priceManwon)}</Text>{' '}
         {change}
       </Text>
-      <Text variant="small" color="muted" style={styles.facts}>
+      <Text variant="small" color="muted">
         {joinFacts(format.date(peak.dealDate), format.flat(peak))}
       </Text>
     </View>
@@ -34,6 +34,11 @@ export function PeakEvidence({ deal }: PeakEvidenceProps): ReactNode {
 
   return (
     <View style={styles.evidence}>
+      {historySince && (
+        <Text variant="tag" color="muted">
+          {t(`common.evidence.${depth}`, { month: format.month(historySince) })}
+        </Text>
+      )}
       {prevPeak && line(t('common.evidence.previousPeak'), prevPeak)}
       {sameSizePeak &&
         line(
@@ -44,11 +49,6 @@ export function PeakEvidence({ deal }: PeakEvidenceProps): ReactNode {
             peakManwon={sameSizePeak.priceManwon}
           />,
         )}
-      {historySince && (
-        <Text variant="small" color="muted">
-          {t(`common.evidence.${depth}`, { month: format.month(historySince) })}
-        </Text>
-      )}
     </View>
   );
 }

@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { type ReactNode, useContext, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
@@ -26,6 +27,15 @@ export function Sheet({
 }: SheetProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+
+  // A tapped push may open another screen, which the sheet would cover.
+  const navigation = useContext(NavigationContext);
+  useEffect(
+    () =>
+      visible ? navigation?.addListener('blur', () => onClose()) : undefined,
+    [navigation, onClose, visible],
+  );
+
   return (
     <Portal>
       <Modal

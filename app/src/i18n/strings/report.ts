@@ -59,7 +59,7 @@ export const report = defineStrings({
       formula:
         '50 + 25 × (deals in 7 days ÷ 4-week average − 1) + 2 × record share in %',
       fewWeeks:
-        'Provisional: only {{weeks}} of the {{needed}} earlier weeks can be compared so far.',
+        'Provisional: the average needs {{needed}} earlier weeks, and has {{weeks}} so far.',
       fewDeals:
         'Provisional: there were fewer than {{needed}} deals in 7 days.',
     },
@@ -157,7 +157,7 @@ export const report = defineStrings({
         '50에서 시작해, 공개된 거래가 앞선 4주보다 많을수록, 신고가 비중이 클수록 올라가요. 0과 100에서 멈추니 상승장에서는 거래량과 신고가 비중을 함께 보세요.',
       formula: '50 + 25 × (7일간 거래 ÷ 4주 평균 − 1) + 2 × 신고가 비중(%)',
       fewWeeks:
-        '잠정: 비교할 {{needed}}주 가운데 {{weeks}}주 치 자료만 쌓였어요.',
+        '잠정: 비교할 {{needed}}주 치 자료가 아직 다 쌓이지 않았어요 (현재 {{weeks}}주).',
       fewDeals: '잠정: 7일간 거래가 {{needed}}건보다 적어요.',
     },
     records: {

@@ -30,14 +30,13 @@ export function ReportHero({
   return (
     <GradientHeader>
       <View style={styles.top}>
-        {!onPickRegion && <BackButton />}
         <View style={styles.title}>
           {onPickRegion ? (
             <RegionPicker regionCode={regionCode} onPick={onPickRegion}>
               <ReportTitle regionCode={regionCode} date={date} opensPicker />
             </RegionPicker>
           ) : (
-            <ReportTitle regionCode={regionCode} date={date} />
+            <BackButton />
           )}
         </View>
         {date && (
@@ -50,6 +49,11 @@ export function ReportHero({
           />
         )}
       </View>
+      {!onPickRegion && (
+        <View style={styles.stackedTitle}>
+          <ReportTitle regionCode={regionCode} date={date} />
+        </View>
+      )}
       {whyNone && <ReportNoticeBanner notice={whyNone} titleOnly />}
       {report &&
         reportNotices(report, today).map(notice => (

@@ -6,9 +6,7 @@ import { useFormat } from '../../../hooks/useFormat';
 import { useRegionNames } from '../../../hooks/useRegionNames';
 import type { ReportPages } from '../../../hooks/useReportPages';
 import { EmptyState } from '../../EmptyState';
-import { FailedState } from '../../FailedState';
-import { LoadingState } from '../../LoadingState';
-import { SavedStamp } from '../../SavedStamp';
+import { ResourceStatus } from '../../ResourceStatus';
 import { Screen } from '../../Screen';
 import { ScreenHeader } from '../../ScreenHeader';
 import { Tag } from '../../Tag';
@@ -32,7 +30,7 @@ export function ReportPage({
   const { t } = useTranslation();
   const format = useFormat();
   const region = useRegionNames().fullName(pages.regionCode);
-  const { report, failure, savedAt, refresh } = pages;
+  const { report, refresh } = pages;
   const scrollRef = useRef<ScrollView>(null);
   useScrollToTop(scrollRef);
   return (
@@ -45,13 +43,7 @@ export function ReportPage({
         </ScreenHeader>
       }
       onRefresh={refresh}>
-      {pages.isLoading && <LoadingState />}
-      {failure &&
-        (savedAt ? (
-          <SavedStamp savedAt={savedAt} onRetry={refresh} />
-        ) : (
-          <FailedState offline={failure === 'offline'} onRetry={refresh} />
-        ))}
+      <ResourceStatus resource={pages} />
       {report && <ReportTotals report={report} />}
       {!pages.isLoading && children}
       {report && <ReportSections report={report} />}

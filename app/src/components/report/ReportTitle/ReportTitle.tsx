@@ -1,13 +1,11 @@
 import type { Day } from '@jipkkachi/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useFormat } from '../../../hooks/useFormat';
 import { useRegionNames } from '../../../hooks/useRegionNames';
 import { useToday } from '../../../hooks/useToday';
 import { Icon } from '../../Icon';
 import { Text } from '../../Text';
-import { styles } from './styles';
 
 /** A word too long to sit beside the date tile in the largest type. */
 const LONG_WORD = /[가-힣]{6}|\w{11}/;
@@ -39,16 +37,13 @@ export function ReportTitle({
       <Text variant="caption" maxFontSizeMultiplier={1.5}>
         {caption()}
       </Text>
-      <View style={styles.line}>
-        <Text
-          role="heading"
-          variant={LONG_WORD.test(region) ? 'section' : 'title'}
-          maxFontSizeMultiplier={1.2}
-          style={styles.region}>
-          {region}
-        </Text>
+      <Text
+        role="heading"
+        variant={LONG_WORD.test(region) ? 'section' : 'title'}
+        maxFontSizeMultiplier={1.2}>
+        {region}
         {opensPicker && <Icon name="chevron-down" size={24} />}
-      </View>
+      </Text>
     </>
   );
 }
