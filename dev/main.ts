@@ -13,7 +13,7 @@ import { assertSameFeed } from '../server/src/services/loads/loadLedger.ts';
 import { startControls } from './controls/startControls.ts';
 import { ensureDatabase, siblingUrl } from './databases.ts';
 import { STAND_IN_KEY } from './feed/standInFeed.ts';
-import { startPreview } from './preview/startPreview.ts';
+import { forkPreview } from './previewProcess.ts';
 import { startRelay } from './relay/startRelay.ts';
 import { catchUpSample } from './sample/loadSample.ts';
 import { SampleFeed } from './sample/sampleFeed.ts';
@@ -56,9 +56,8 @@ async function start(): Promise<void> {
   const apiUrl = `http://127.0.0.1:${(await keep(startApi(context))).port}`;
   const port = Number(env.CONTROLS_PORT || 3001);
   const controls = await keep(startControls(context, { port, relay, feed }));
-  const preview = await keep(
-    startPreview({ apiUrl, controlsUrl: controls.url }),
-  );
+  const preview = forkPreview({ apiUrl, controlsUrl: controls.url });
+  running.unshift(preview);
 
   if (feed) console.log('Loading the sample market…');
   const coverage = feed && (await catchUpSample(context, feed, shutdown));
@@ -72,7 +71,7 @@ async function start(): Promise<void> {
   console.log(`
   Jipkkachi is running on ${feed ? 'sample data' : 'the real feed'}. Ctrl-C stops it.
 
-  Preview  ${preview.url}
+  Preview  ${await preview.url()}
   API      ${apiUrl}
 `);
 }

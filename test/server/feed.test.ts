@@ -68,11 +68,11 @@ test.each([
     'a page that lacks a row',
     page => ({ body: page.toString().replace(/<item>.*?<\/item>/, '') }),
   ],
-  ['a hang', () => new Promise(() => undefined)],
+  ['a hang', () => new Promise(() => undefined), { MOLIT_TIMEOUT_MS: '1500' }],
 ])(
   '%s is retried three times, and then fails its month alone',
-  async (_name, fault) => {
-    const world = await worldWithSales({ env: { MOLIT_TIMEOUT_MS: '1000' } });
+  async (_name, fault, env = {}) => {
+    const world = await worldWithSales({ env });
     let faultsLeft = 4;
     world.feed.intercept = (address, page) =>
       isJuly(address) && address.pageNo === 1 && faultsLeft-- > 0

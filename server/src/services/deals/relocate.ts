@@ -5,7 +5,7 @@ import {
   type Day,
   type Month,
 } from '@jipkkachi/core';
-import { selectRows, type Queryable } from '../../db/sql.ts';
+import { selectOne, selectRows, type Queryable } from '../../db/sql.ts';
 import { FULL_LOAD_MONTHS } from '../loads/loadKinds.ts';
 import { sameKey } from './staging.ts';
 
@@ -23,6 +23,9 @@ interface Reading {
   heldElsewhere: string[];
 }
 
+const STAGED_IDS =
+  'array(select deal_id from differences where deal_id is not null)';
+
 const RETURNING_MOVE = `returning d.complex_id as "complexId",
   d.region_code as district, case when d.is_news then d.filed_on end as "newsDay"`;
 
@@ -31,6 +34,17 @@ const STILL_RETURNED = `d.missing_since is null and exists (
   select from month_reads m join regions r on r.code = m.region_code
   where m.region_code = d.region_code
     and m.month = to_char(d.deal_date, 'YYYY-MM') and m.last_row_count > 0)`;
+
+async function sharesDeals(db: Queryable, district: string): Promise<boolean> {
+  const { shares } = await selectOne<{ shares: boolean }>(
+    db,
+    `select exists (select from deals where also_in_region = $1) or exists (
+       select from deals where id = any(${STAGED_IDS})
+         and (region_code <> $1 or also_in_region is not null)) as shares`,
+    [district],
+  );
+  return shares;
+}
 
 /** Takes over the returned deals that their stored district has let go. */
 const claimDeals = (db: Queryable, district: string): Promise<Move[]> =>
@@ -57,7 +71,7 @@ async function noteSharedDeals(
          and not exists (select from incoming i where ${sameKey('d', 'i')})
      )
      update deals d set also_in_region = $1
-     where id = any(array(select deal_id from differences where deal_id is not null))
+     where id = any(${STAGED_IDS})
        and region_code <> $1 and also_in_region is distinct from $1`,
     [district, months],
   );
@@ -111,6 +125,8 @@ export async function relocate(
   reading: Reading,
 ): Promise<Move[]> {
   const { district, day, months, heldElsewhere } = reading;
+  if (heldElsewhere.length === 0 && !(await sharesDeals(db, district)))
+    return [];
   const claimed = await claimDeals(db, district);
   await noteSharedDeals(db, reading);
   const moves = [...claimed, ...(await handOverDeals(db))];
@@ -119,7 +135,6 @@ export async function relocate(
     ...heldElsewhere.map(id => [id, district] as const),
     ...moves.map(move => [move.complexId, move.district] as const),
   ]);
-  if (candidates.size === 0) return [];
   const oldestWatched = months.reduce(
     (oldest, month) => (month < oldest ? month : oldest),
     addMonths(monthOf(day), 1 - FULL_LOAD_MONTHS),
