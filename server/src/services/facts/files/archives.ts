@@ -1,34 +1,42 @@
-import { openAsBlob } from 'node:fs';
-import { readdir } from 'node:fs/promises';
+import { createReadStream, openAsBlob } from 'node:fs';
+import { readdir, stat } from 'node:fs/promises';
 import path from 'node:path';
-import { BlobReader, ZipReader } from '@zip.js/zip.js';
+import { Readable } from 'node:stream';
+import { TransformStream } from 'node:stream/web';
+import { BlobReader, configure, ZipReader } from '@zip.js/zip.js';
 
 /** A file on disk or inside a zip. */
 export interface Member {
   name: string;
   size: number;
-  stream(): ReadableStream<Uint8Array>;
+  stream(): Readable;
 }
 
-/** A member's stream fails at its end if its checksum is wrong. */
-export async function zipMembers(file: string): Promise<Member[]> {
-  const zip = new ZipReader(new BlobReader(await openAsBlob(file)), {
-    checkCrc32: true,
-    useWebWorkers: false,
-  });
-  return (await zip.getEntries())
+// A .shp and its .dbf are inflated side by side, however few cores there are.
+configure({ useWebWorkers: false, maxWorkers: 8 });
+
+/**
+ * Tests every checksum first. The workbook reader skips some, and the shapefile
+ * reader cannot survive a stream that fails.
+ */
+export async function checkedZipMembers(file: string): Promise<Member[]> {
+  const zip = new ZipReader(new BlobReader(await openAsBlob(file)));
+  const entries = (await zip.getEntries())
     .filter(entry => entry.directory === false)
-    .filter(({ filename }) => !filename.startsWith('__MACOSX/'))
-    .map(entry => ({
-      name: entry.filename,
-      size: entry.uncompressedSize,
-      stream() {
-        const { readable, writable } = new TransformStream<Uint8Array>();
-        // A failure reaches the reader through the stream.
-        entry.getData(writable).catch(error => writable.abort(error));
-        return readable;
-      },
-    }));
+    .filter(({ filename }) => !filename.startsWith('__MACOSX/'));
+  for (const entry of entries) {
+    await entry.getData(new WritableStream(), { checkCrc32: true });
+  }
+  return entries.map(entry => ({
+    name: entry.filename,
+    size: entry.uncompressedSize,
+    stream() {
+      const { readable, writable } = new TransformStream<Uint8Array>();
+      const stream = Readable.fromWeb(readable);
+      entry.getData(writable).catch(error => stream.destroy(error));
+      return stream;
+    },
+  }));
 }
 
 export const stemOf = (name: string): string =>
@@ -42,8 +50,9 @@ export async function siblingMembers(file: string): Promise<Member[]> {
     names
       .filter(name => stemOf(name) === stemOf(base))
       .map(async name => {
-        const blob = await openAsBlob(path.join(dir, name));
-        return { name, size: blob.size, stream: () => blob.stream() };
+        const sibling = path.join(dir, name);
+        const { size } = await stat(sibling);
+        return { name, size, stream: () => createReadStream(sibling) };
       }),
   );
 }

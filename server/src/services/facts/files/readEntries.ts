@@ -3,7 +3,7 @@ import { fileTypeFromFile } from 'file-type';
 import { messageOf } from '../../../log.ts';
 import { SHAPE_LAYOUTS, TABLE_LAYOUTS } from '../layouts/index.ts';
 import type { Cells, Layout } from '../layouts/layout.ts';
-import { siblingMembers, zipMembers } from './archives.ts';
+import { checkedZipMembers, siblingMembers } from './archives.ts';
 import { BadFile } from './BadFile.ts';
 import { readHeader, unknownColumns, type Header } from './headers.ts';
 import { readFeatures, type Feature } from './shapefiles.ts';
@@ -89,7 +89,7 @@ async function open(
 
   switch ((await fileTypeFromFile(file))?.ext) {
     case 'zip':
-      return shapeEntries(readFeatures(await zipMembers(file), report));
+      return shapeEntries(readFeatures(await checkedZipMembers(file), report));
     case 'xlsx':
       return tableEntries(workbookRows(file, report), { evenRows: false });
     case 'cfb':

@@ -1,4 +1,5 @@
 import path from 'node:path';
+import { text } from 'node:stream/consumers';
 import type { Geometry } from 'geojson';
 import proj4 from 'proj4';
 import { openDbf, openShp } from 'shapefile';
@@ -27,9 +28,6 @@ const EPSG_5186 =
 const hasExtension = ({ name }: Member, extension: string): boolean =>
   path.extname(name).toLowerCase() === extension;
 
-const textOf = (member: Member): Promise<string> =>
-  new Response(member.stream()).text();
-
 function partsOf(geometry: Geometry | null): number[][][][] {
   if (geometry?.type === 'Polygon') return [geometry.coordinates];
   return geometry?.type === 'MultiPolygon' ? geometry.coordinates : [];
@@ -49,39 +47,36 @@ async function* readShapefile(
   );
   if (!dbf) throw new BadFile(`${shp.name} has no .dbf file beside it`);
 
-  const projection = proj4(prj ? await textOf(prj) : EPSG_5186, 'WGS84');
+  const projection = proj4(prj ? await text(prj.stream()) : EPSG_5186, 'WGS84');
   const toPoint = (position: Position): Point => {
     const [lng, lat] = projection.forward(position);
     return { lng, lat };
   };
-  const isUtf8 = cpg && /utf-?8|65001/i.test(await textOf(cpg));
-  const records = await openDbf(dbf.stream(), {
-    encoding: isUtf8 ? 'utf-8' : 'windows-949',
-  });
-  const geometries = await openShp(
-    shp.stream().pipeThrough(
-      new TransformStream<Uint8Array, Uint8Array>({
-        transform(chunk, next) {
-          onBytes(chunk.length);
-          next.enqueue(chunk);
-        },
-      }),
-    ),
-  );
-
-  for (;;) {
-    const record = await records.read();
-    const geometry = await geometries.read();
-    if (record.done !== geometry.done) {
-      throw new BadFile(
-        `${shp.name} and its .dbf differ in length: one was cut short`,
-      );
+  const isUtf8 = cpg && /utf-?8|65001/i.test(await text(cpg.stream()));
+  const [dbfBytes, shpBytes] = [dbf.stream(), shp.stream()];
+  try {
+    const records = await openDbf(dbfBytes, {
+      encoding: isUtf8 ? 'utf-8' : 'windows-949',
+    });
+    const geometries = await openShp(shpBytes);
+    shpBytes.on('data', (chunk: Buffer) => onBytes(chunk.length));
+    for (;;) {
+      const record = await records.read();
+      const geometry = await geometries.read();
+      if (record.done !== geometry.done) {
+        throw new BadFile(
+          `${shp.name} and its .dbf differ in length: one was cut short`,
+        );
+      }
+      if (record.done) return;
+      yield {
+        attributes: record.value ?? {},
+        shape: { parts: partsOf(geometry.value) as Shape['parts'], toPoint },
+      };
     }
-    if (record.done) return;
-    yield {
-      attributes: record.value ?? {},
-      shape: { parts: partsOf(geometry.value) as Shape['parts'], toPoint },
-    };
+  } finally {
+    dbfBytes.destroy();
+    shpBytes.destroy();
   }
 }
 

@@ -5,7 +5,7 @@ import chardet from 'chardet';
 import iconv from 'iconv-lite';
 import Papa from 'papaparse';
 import { getXlsxStream } from 'xlstream';
-import { zipMembers } from './archives.ts';
+import { checkedZipMembers } from './archives.ts';
 
 export type ReportProgress = (done: number, total: number) => void;
 
@@ -44,10 +44,7 @@ export async function* workbookRows(
   file: string,
   report: ReportProgress,
 ): AsyncGenerator<string[]> {
-  // xlstream skips the checksums of a workbook that was written as a stream.
-  for (const member of await zipMembers(file)) {
-    await member.stream().pipeTo(new WritableStream());
-  }
+  await checkedZipMembers(file);
   const rows: AsyncIterable<SheetRow> = await getXlsxStream({
     filePath: file,
     sheet: 0,

@@ -4,7 +4,7 @@ import { parseAddress } from '../matching/addresses.ts';
 import type { Listing } from '../matching/matchComplexes.ts';
 import { countCell, degreesCell, textCell, yearCell } from './cells.ts';
 import { defineLayout, type Reading, type Storage } from './layout.ts';
-import { locate } from './locate.ts';
+import { locate, type PointCells } from './locate.ts';
 
 interface ListingRow extends Omit<Listing, 'rental'> {
   source: 'kapt' | 'seoul';
@@ -13,8 +13,11 @@ interface ListingRow extends Omit<Listing, 'rental'> {
   builder: string;
   heating: string;
   parkingSpaces: number | null;
-  point?: { lng: number | null; lat: number | null };
+  point?: PointCells;
 }
+
+/** The outlines are simplified, and a complex can straddle a border. */
+const BORDER_MARGIN_M = 200;
 
 export const HAS_COMPLEX =
   's.code in (select code from listing_matches where certain)';
@@ -40,7 +43,7 @@ function readListing(row: ListingRow): Reading {
   if (!code || !name) return { skipped: 'no code or name' };
   if (address.districts.length === 0) return { skipped: 'unknown district' };
   const { point, problem } = row.point
-    ? locate(row.point, address.districts)
+    ? locate(row.point, address.districts, BORDER_MARGIN_M)
     : {};
   return {
     warning: problem,

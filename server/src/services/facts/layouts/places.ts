@@ -4,7 +4,10 @@ import { NEARBY_M } from '../nearby/placesNear.ts';
 import type { SchoolLevel } from '../nearby/schools.ts';
 import { degreesCell, textCell } from './cells.ts';
 import { defineLayout, type Reading, type Storage } from './layout.ts';
-import { locate } from './locate.ts';
+import { locate, type PointCells } from './locate.ts';
+
+/** Stations sit on borders, and the outlines lack newly reclaimed land. */
+const BORDER_MARGIN_M = 2000;
 
 const SCHOOL_LEVELS = new Map<string, SchoolLevel>([
   ['초등학교', 'elementary'],
@@ -24,12 +27,13 @@ const storageIn = (table: string): Storage => ({
 
 function readPlace(
   labels: string[],
-  place: { lng: number | null; lat: number | null; address: string },
+  place: PointCells & { address: string },
 ): Reading {
   if (labels.includes('')) return { skipped: 'no name' };
   const { point, problem } = locate(
     place,
     splitAddress(place.address).districts,
+    BORDER_MARGIN_M,
   );
   return point
     ? { values: [...labels, pointLiteral(point)] }
