@@ -14,6 +14,7 @@ interface DealRowProps {
   title?: string;
   /** By default, the area, the floor and the contract date. */
   subtitle?: ReactNode;
+  footnote?: string;
   leading?: ReactNode;
   /** By default, opens Complex detail on this deal. */
   onPress?(): void;
@@ -23,6 +24,7 @@ export function DealRow({
   deal,
   title = deal.complexName,
   subtitle,
+  footnote,
   leading,
   onPress,
 }: DealRowProps): ReactNode {
@@ -37,6 +39,7 @@ export function DealRow({
         subtitle ??
         joinFacts(format.flat(deal), format.shortDate(deal.dealDate))
       }
+      footnote={footnote}
       leading={leading}
       trailing={
         <>

@@ -13,6 +13,8 @@ interface ListRowProps {
   tags?: ReactNode;
   /** Text, which may nest more <Text>. */
   subtitle?: ReactNode;
+  /** A line below the rest, as wide as the row. */
+  footnote?: string;
   leading?: ReactNode;
   trailing?: ReactNode;
   chevron?: boolean;
@@ -24,6 +26,7 @@ export function ListRow({
   titleColor,
   tags,
   subtitle,
+  footnote,
   leading,
   trailing,
   chevron,
@@ -47,6 +50,11 @@ export function ListRow({
           ) : null}
         </View>
         {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
+        {footnote ? (
+          <Text variant="caption" color="muted" style={styles.footnote}>
+            {footnote}
+          </Text>
+        ) : null}
       </View>
       {chevron && <Icon name="chevron-right" color="muted" />}
     </>

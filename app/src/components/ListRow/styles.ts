@@ -28,5 +28,6 @@ export const styles = StyleSheet.create({
     rowGap: 2,
   },
   title: { flexShrink: 1 },
+  footnote: { width: '100%', marginTop: -2 },
   trailing: { alignItems: 'flex-end', gap: 2, maxWidth: '100%' },
 });

@@ -36,6 +36,7 @@ export function Text({
       lineBreakStrategyIOS="hangul-word"
       maxFontSizeMultiplier={GROWTH_LIMITS[variant] ?? 2}
       style={[
+        styles.base,
         styles[variant],
         colorStyles[color],
         centered && styles.centered,

@@ -3,6 +3,8 @@ import { makeStyles, typography } from '../../styles';
 
 export const styles = StyleSheet.create({
   ...typography,
+  // A browser would otherwise keep a long word whole and let it overflow.
+  base: { minWidth: 0 },
   centered: { textAlign: 'center' },
   struck: { textDecorationLine: 'line-through' },
 });
