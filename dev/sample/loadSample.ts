@@ -34,8 +34,9 @@ import type { SampleFeed } from './sampleFeed.ts';
 /** Five weeks fill the temperature's four-week average. */
 const MORNINGS = 35;
 const HISTORY_MONTHS = 38;
-/** No sample filing changes later than this after its contract. */
-const SHORT_WINDOW_MONTHS = 3;
+/** Enough for charts and peaks, and quick to load. */
+const HISTORY_VOLUME = 0.4;
+const SHORT_WINDOW_MONTHS = LOAD_KINDS.recent.months;
 const DISTRICTS = SAMPLE_DISTRICTS.map(({ code }) => code);
 
 export async function loadSample(
@@ -88,6 +89,8 @@ export async function catchUpSample(
   const historyFrom = addMonths(monthOf(first), 1 - HISTORY_MONTHS);
   const oldestRead =
     last === first ? historyFrom : addMonths(monthOf(last), -FULL_LOAD_MONTHS);
+  feed.nextMorning = firstDayOf(oldestRead);
+  feed.releaseThrough(first, HISTORY_VOLUME);
   feed.add(...(await findExtraFilings(context)));
 
   const quiet = { ...context, log: createLogger('warn') };
@@ -95,7 +98,7 @@ export async function catchUpSample(
   await withProgress('Sample mornings', async report => {
     for (const [index, day] of mornings.entries()) {
       report(index, mornings.length);
-      feed.releaseThrough(day, firstDayOf(oldestRead));
+      feed.releaseThrough(day);
       const monthsAway = Math.floor(
         daysBetween(mornings[index - 1] ?? day, day) / 28,
       );

@@ -45,7 +45,7 @@ export function inventReleases(day: Day, seed: string, volume = 1): Release[] {
       ({ district }) => district === code,
     );
     return Array.from({ length: dice.count(dealsPerDay * volume) }, () => {
-      const dealDate = addDays(day, -1 - Math.min(dice.wait(11), 29));
+      const dealDate = addDays(day, -1 - Math.min(dice.wait(11), 27));
       return {
         filing: inventFiling(dice.pick(complexes), dealDate, dice),
         cancelledOn: dice.chance(CANCELLED_SHARE)
@@ -57,9 +57,9 @@ export function inventReleases(day: Day, seed: string, volume = 1): Release[] {
 }
 
 /** Offices close at the weekend, so the two mornings after are thin. */
-export const morningOf = (day: Day): Release[] =>
+export const morningOf = (day: Day, volume: number): Release[] =>
   inventReleases(
     day,
     'morning',
-    [SUNDAY, MONDAY].includes(weekdayOf(day)) ? 0.1 : 1,
+    [SUNDAY, MONDAY].includes(weekdayOf(day)) ? volume / 10 : volume,
   );
