@@ -1,5 +1,5 @@
 import type { Day } from '@jipkkachi/core';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { DateStepper } from '../components/DateStepper';
 import { DayDeals } from '../components/regions/DayDeals';
 import { Screen } from '../components/Screen';
@@ -18,22 +18,35 @@ export function RegionDayScreen({
   const today = useToday();
   const resource = useRegionDay(regionCode, date);
   const day = resource.data;
-  const goTo = (next: Day) => navigation.setParams({ date: next });
+  const shown = day?.date ?? date ?? today;
+
+  // A day that fails to load has no neighbours, but must still lead back.
+  const [origin, setOrigin] = useState(shown);
+  const wayBack = {
+    previousDate: origin < shown ? origin : null,
+    nextDate: origin > shown ? origin : null,
+  };
+  const { previousDate, nextDate } = day ?? wayBack;
+
+  function goTo(next: Day) {
+    if (day) setOrigin(day.date);
+    navigation.setParams({ date: next });
+  }
+
   return (
     <Screen
       scroll={false}
       header={
         <ScreenHeader title={title} back>
           <DateStepper
-            date={day?.date ?? date ?? today}
-            previousDate={day?.previousDate ?? null}
-            nextDate={day?.nextDate ?? null}
+            date={shown}
+            previousDate={previousDate}
+            nextDate={nextDate}
             onChange={goTo}
           />
         </ScreenHeader>
       }>
       <DayDeals
-        key={date}
         regionCode={regionCode}
         resource={resource}
         onChangeDate={goTo}

@@ -28,7 +28,7 @@ export const regions = defineStrings({
     },
     quiet: {
       title: 'No deals released on {{day}}',
-      never: 'New deals appear here on the morning after they are filed.',
+      never: 'New deals appear here each morning.',
       goTo: 'See {{day}}',
     },
     showMore: 'Show more ({{count, grouped}} left)',
@@ -60,7 +60,7 @@ export const regions = defineStrings({
     },
     quiet: {
       title: '{{day}}에 공개된 거래가 없어요',
-      never: '새 거래는 신고된 다음 날 아침에 여기에 나와요.',
+      never: '새 거래는 아침마다 여기에 나와요.',
       goTo: '{{day}} 거래 보기',
     },
     showMore: '더 보기 ({{count, grouped}}건 남음)',

@@ -16,7 +16,7 @@ import { SizeFilter } from '../SizeFilter';
 import { styles } from './styles';
 
 /** The deal paints first, then its chart, then what is below the fold. */
-const STAGES = { chart: 1, rest: 2 };
+const STAGES = { chart: 1, rest: 2, map: 3 };
 
 interface ComplexSectionsProps {
   complex: ComplexDetail;
@@ -39,7 +39,7 @@ export function ComplexSections({
   onShowAllDeals,
 }: ComplexSectionsProps): ReactNode {
   const { t } = useTranslation();
-  const stage = usePaintStage(STAGES.rest);
+  const stage = usePaintStage(STAGES.map);
   const isWaiting = isSubstitute && !hasFailed;
   const reason = complex.focus?.id === query.dealId ? 'tapped' : 'latest';
   return (
@@ -92,9 +92,9 @@ export function ComplexSections({
         <>
           <Nearby facts={complex} />
           <Management facts={complex} />
-          <Location complex={complex} />
         </>
       )}
+      {stage >= STAGES.map && <Location complex={complex} />}
     </>
   );
 }

@@ -26,7 +26,8 @@ export const DayDealRow = memo(function DayDealRow({
     <DealRow
       deal={deal}
       leading={rank && <RankBadge rank={rank} />}
-      subtitle={`${joinFacts(place, signed)}\n${format.flat(deal)}`}
+      subtitle={joinFacts(place, signed)}
+      footnote={format.flat(deal)}
     />
   );
 });

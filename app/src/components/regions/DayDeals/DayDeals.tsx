@@ -1,5 +1,5 @@
 import type { Day, RegionDay, SizeBand } from '@jipkkachi/core';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SectionList } from 'react-native';
 import { useDealPlace } from '../../../hooks/useDealPlace';
@@ -15,7 +15,7 @@ import { Text } from '../../Text';
 import { DayDealRow } from '../DayDealRow';
 import { LoadNotice } from '../LoadNotice';
 import { QuietDay } from '../QuietDay';
-import { Rankings } from '../Rankings';
+import { type Ranking, Rankings } from '../Rankings';
 import { styles } from './styles';
 
 interface DayDealsProps {
@@ -40,6 +40,7 @@ export function DayDeals({
 }: DayDealsProps): ReactNode {
   const { t } = useTranslation();
   const placeOf = useDealPlace(regionCode);
+  const [ranking, setRanking] = useState<Ranking>('volume');
   const day = resource.data;
   const lists = {
     le60: useBand(regionCode, day, 'le60'),
@@ -50,6 +51,7 @@ export function DayDeals({
   const status = <ResourceStatus resource={resource} />;
   return (
     <SectionList
+      key={day?.date}
       {...useScrollProps(resource.refresh)}
       sections={(day?.dealCount ? day.bands : []).map(band => ({
         key: band.sizeBand,
@@ -113,7 +115,7 @@ export function DayDeals({
                 t('complex.deals.change'),
               )}
             </Text>
-            <Rankings day={day} />
+            <Rankings day={day} ranking={ranking} onChange={setRanking} />
           </>
         ) : null
       }

@@ -14,20 +14,21 @@ import { UnderlineToggle } from '../../UnderlineToggle';
 import { DayDealRow } from '../DayDealRow';
 import { styles } from './styles';
 
-type Ranking = 'volume' | 'price';
+export type Ranking = 'volume' | 'price';
 
 const RANKINGS: Ranking[] = ['volume', 'price'];
 const SHOWN_AT_FIRST = 3;
 
 interface RankingsProps {
   day: RegionDay;
+  ranking: Ranking;
+  onChange(ranking: Ranking): void;
 }
 
-export function Rankings({ day }: RankingsProps): ReactNode {
+export function Rankings({ day, ranking, onChange }: RankingsProps): ReactNode {
   const { t } = useTranslation();
   const placeOf = useDealPlace(day.regionCode);
   const openDeal = useOpenDeal();
-  const [ranking, setRanking] = useState<Ranking>('volume');
   const [isOpen, setOpen] = useState(false);
 
   const rows =
@@ -57,13 +58,13 @@ export function Rankings({ day }: RankingsProps): ReactNode {
 
   return (
     <Card style={styles.card}>
-      <UnderlineToggle<Ranking>
+      <UnderlineToggle
         options={RANKINGS.map(value => ({
           value,
           label: t(`regions.rankings.${value}`),
         }))}
         value={ranking}
-        onChange={setRanking}
+        onChange={onChange}
       />
       <View role="tabpanel" aria-label={t(`regions.rankings.${ranking}`)}>
         {rows

@@ -1,1 +1,1 @@
-export { Rankings } from './Rankings';
+export { type Ranking, Rankings } from './Rankings';
