@@ -21,22 +21,28 @@ export async function findSales(
   filter: DealFilter,
   today: Day,
 ): Promise<Sale[]> {
-  // One JSON value parses several times faster than 15,000 rows.
-  const { sales } = await selectOne<{
-    sales: [number, number, number, number][] | null;
+  // A few JSON arrays parse several times faster than 15,000 rows.
+  const { ids, days, prices, directIds } = await selectOne<{
+    ids: number[] | null;
+    days: number[];
+    prices: number[];
+    directIds: number[] | null;
   }>(
     db,
-    `select to_json(array_agg(array[id, day, price_manwon, direct::int])) as sales
+    `select json_agg(id) as ids, json_agg(day) as days,
+       json_agg(price_manwon) as prices,
+       json_agg(id) filter (where direct) as "directIds"
      from (select d.id, d.deal_date - $4::date as day, d.price_manwon, d.direct
            from deals d where ${IN_FILTER} and not d.cancelled
            order by d.deal_date, d.filed_on, d.id) dated`,
     [...filterValues(complexId, filter), today],
   );
-  return (sales ?? []).map(([id, day, priceManwon, direct]) => ({
+  const direct = new Set(directIds);
+  return (ids ?? []).map((id, index) => ({
     id,
-    day,
-    priceManwon,
-    direct: direct === 1,
+    day: days[index]!,
+    priceManwon: prices[index]!,
+    direct: direct.has(id),
   }));
 }
 
@@ -55,7 +61,7 @@ const stepsFrom = (first: number): number[] => [
   ...new Set(
     Array.from({ length: MEDIAN_STEPS + 1 }, (_, step) =>
       Math.round(first - (first * step) / MEDIAN_STEPS),
-    ).filter(day => day >= first),
+    ),
   ),
 ];
 

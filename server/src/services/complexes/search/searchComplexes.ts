@@ -85,8 +85,10 @@ function wordMatcher(typed: string): Matcher {
 /** A nickname such as 마래푸: its letters come in order in 동 and name. */
 function nicknameMatcher(spelling: string): Matcher {
   const letters = spelling.match(/ \d+ ?|./g) ?? [];
+  const lastLetter = letters.at(-1) ?? '';
   return ({ dongName }) =>
     name => {
+      if (!name.includes(lastLetter)) return RANK.none;
       const text = dongName + name;
       let from = 0;
       for (const letter of letters) {

@@ -57,10 +57,10 @@ export function watchSearchIndex(db: Database): () => Promise<Neighborhood[]> {
 
   async function refresh(): Promise<void> {
     const { version } = await readVersion(db);
+    // PostgreSQL gives a row a new xmin whenever it is written.
     const rows = await selectRows<{ code: string; checksum: number }>(
       db.pool,
-      `select region_code as code,
-         sum(hashtext(concat(id, name, dong_name, lot, year_built))) as checksum
+      `select region_code as code, sum(hashtext(xmin::text)) as checksum
        from complexes group by 1 order by 1`,
     );
     const current = new Map<string, IndexedDistrict>();
