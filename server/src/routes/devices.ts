@@ -52,10 +52,6 @@ export function deviceRoutes(context: Context): Router {
   const compressed = compression();
 
   return Router()
-    .use((_request, response, next) => {
-      response.setHeader('Cache-Control', 'no-store');
-      next();
-    })
     .get('/:id/pushes', async (request, response) => {
       response.json(await collectPushes(context, ownId(request)));
     })

@@ -1,4 +1,3 @@
-import { fork } from 'node:child_process';
 import { EventEmitter, once } from 'node:events';
 import fc from 'fast-check';
 import pg from 'pg';
@@ -7,6 +6,7 @@ import {
   deliverPushes,
   startDelivery,
 } from '../../../server/src/services/alerts/delivery.ts';
+import { startScript } from '../../support/command.ts';
 import { deals, idsOf, RECORD, times, useStage } from './stage.ts';
 
 const stage = useStage();
@@ -93,15 +93,14 @@ describe('a sender that is killed and restarted', () => {
   }
 
   async function killAt(statement) {
-    const sender = fork(
-      new URL('doomedSender.ts', import.meta.url),
-      [stage.now().toISOString(), String(statement)],
-      {
-        execArgv: ['--import', 'tsx'],
-        env: { ...process.env, ...stage.world.env },
-      },
+    const { child, ended } = startScript(
+      'test/server/alerts/doomedSender.ts',
+      stage.world.env,
+      stage.now().toISOString(),
+      String(statement),
     );
-    expect(await once(sender, 'exit')).toEqual([null, 'SIGKILL']);
+    const { output } = await ended;
+    expect(child.signalCode, output).toBe('SIGKILL');
     // Waits for PostgreSQL to notice, and free the dead sender's locks.
     await stage.sql('select from devices order by id for update');
   }

@@ -11,6 +11,7 @@ import {
 import request from 'supertest';
 import { afterAll, afterEach, beforeAll, beforeEach, expect, vi } from 'vitest';
 import { startRelay, type Relay } from '../../../dev/relay/startRelay.ts';
+import { raiseDataVersion } from '../../../server/src/db/dataVersion.ts';
 import { createAlerts } from '../../../server/src/services/alerts/createAlerts.ts';
 import { deliverPushes } from '../../../server/src/services/alerts/delivery.ts';
 import { MAPO, startWorld, type World } from '../../support/world.ts';
@@ -37,6 +38,12 @@ export function useStage() {
   let world: World;
   let relay: Relay;
   let serial = 0;
+
+  const publish = (text, values?) =>
+    world.context.db.transaction(async connection => {
+      await connection.query(text, values);
+      await raiseDataVersion(connection);
+    });
 
   function phoneOf(id, token) {
     let seen = 0;
@@ -139,9 +146,9 @@ export function useStage() {
     file: (...filings) =>
       world.context.db.transaction(load => stage.fileIn(load, ...filings)),
     amend: (dealId, assignments) =>
-      world.sql(`update deals set ${assignments} where id = $1`, [dealId]),
+      publish(`update deals set ${assignments} where id = $1`, [dealId]),
     publishReports: () =>
-      world.sql(
+      publish(
         `insert into reports (region_code, date, temperature, temperature_inputs)
          select unnest(array['00000', '11000', '${MAPO}']), $1, 64, $2`,
         [kstDay(stage.now()), { weekDeals: 100, baselineWeeks: 4 }],
@@ -164,7 +171,7 @@ export function useStage() {
         .toHaveLength(1),
 
     async clear() {
-      await world.sql(
+      await publish(
         `delete from devices; delete from deals; delete from reports;
          delete from complexes; delete from district_histories;
          insert into complexes (id, name, region_code, dong_name)

@@ -56,11 +56,12 @@ create table alerts (
 ) with (autovacuum_vacuum_scale_factor = 0.01);
 
 -- What is still to be pushed. It is apart from the year of alerts, so that
--- the table which every phone asks about stays small.
+-- the table which every phone asks about stays small. It keeps its empty
+-- pages: a plan made for an empty table would scan it all once a load fills it.
 create table pushes (
   -- An alert's push has the alert's id.
   id uuid primary key,
-  device_id uuid not null references devices on delete cascade,
+  device_id uuid not null,
   -- Null for the morning push.
   deal_id bigint,
   created_at timestamptz not null,
@@ -72,7 +73,17 @@ create table pushes (
   -- Its place among the device's alerts of that day, once it has been due.
   placed_on date,
   place integer
-);
+) with (vacuum_truncate = false);
 create index pushes_by_device on pushes (device_id);
 create index pushes_to_review on pushes (review_at);
+
+-- In place of a foreign key, which would check every row that a load queues.
+-- Whatever queues a push holds a lock on its device.
+create function delete_pushes_of_device() returns trigger language plpgsql as $$
+begin
+  delete from pushes where device_id = old.id;
+  return null;
+end $$;
+create trigger pushes_go_with_device after delete on devices
+  for each row execute function delete_pushes_of_device();
 `;

@@ -8,7 +8,13 @@ import {
   type Recipient,
   type WaitingPush,
 } from './planPushes.ts';
-import { decidePushes, dropPushes, idsOf } from './pushQueue.ts';
+import {
+  decidePushes,
+  dropPushes,
+  idsOf,
+  inBatchTransaction,
+  updateEach,
+} from './pushQueue.ts';
 
 const MINUTE_MS = 60_000;
 /** Waits of 1, 2, 4, 8 and then 10 minutes: about three hours in all. */
@@ -98,24 +104,18 @@ function schedule(
   return { parcels, reviews, spent };
 }
 
-async function storeReviews(
+const storeReviews = (
   connection: Queryable,
   reviews: Review[],
-): Promise<void> {
-  await connection.query(
-    `update pushes p set review_at = given.review_at,
-                         retry_at = given.retry_at, attempts = given.attempts
-     from unnest($1::uuid[], $2::timestamptz[], $3::timestamptz[], $4::int[])
-       given (id, review_at, retry_at, attempts)
-     where p.id = given.id and p.id = any($1)`,
-    [
-      idsOf(reviews),
-      reviews.map(({ reviewAt }) => reviewAt),
-      reviews.map(({ retryAt }) => retryAt),
-      reviews.map(({ attempts }) => attempts),
-    ],
+): Promise<void> =>
+  updateEach(
+    connection,
+    'pushes',
+    reviews.map(({ id, reviewAt, retryAt, attempts }) => [
+      id,
+      { review_at: reviewAt, retry_at: retryAt, attempts },
+    ]),
   );
-}
 
 /** Decides for up to `limit` devices that no other sender is deciding for. */
 export const claimPushes = (
@@ -123,7 +123,7 @@ export const claimPushes = (
   limit: number,
   moment: Moment,
 ): Promise<Claim | null> =>
-  db.transaction(async connection => {
+  inBatchTransaction(db, async connection => {
     const { now, madeBy } = moment;
     const devices = await selectRows<{ id: string }>(
       connection,
@@ -132,7 +132,7 @@ export const claimPushes = (
     );
     if (devices.length === 0) return null;
     const hasRelay = config.PUSH_RELAY_URL !== undefined;
-    const plans = await decidePushes(connection, idsOf(devices), moment);
+    const plans = await decidePushes(db, connection, idsOf(devices), moment);
     const { parcels, reviews, spent } = schedule(plans, hasRelay, now);
     await dropPushes(connection, spent);
     await storeReviews(connection, reviews);

@@ -20,7 +20,7 @@ const GLANCE = {
   text: `
     select v.quiet_start as "quietStart", v.quiet_end as "quietEnd",
            v.push_token is not null as addressed,
-           exists (select from pushes where device_id = $1) as waiting,
+           (select count(*) > 0 from pushes where device_id = $1) as waiting,
            ${owedMorningPush('$2')} as "owedMorning"
     from devices v where v.id = $1`,
 };
@@ -57,11 +57,10 @@ export async function collectPushes(
   const [plan] = await db.transaction(async connection => {
     await lockDevices(connection, [deviceId]);
     if (owedMorning) await queueMorningPush(connection, deviceId, moment.now);
-    return decidePushes(connection, [deviceId], moment);
+    return decidePushes(db, connection, [deviceId], moment);
   });
-  if (!plan) throw unknownDevice();
   return {
-    messages: plan.due.map(({ message, pushes }) => ({
+    messages: (plan?.due ?? []).map(({ message, pushes }) => ({
       ...message,
       receipt: pushes.at(-1)!.id,
     })),

@@ -6,7 +6,12 @@ import { claimPushes, type Parcel } from './claimPushes.ts';
 import { readMoment } from './moment.ts';
 import { queueMorningPushes } from './morningPushes.ts';
 import type { WaitingPush } from './planPushes.ts';
-import { idsOf, lockDevices, settlePushes } from './pushQueue.ts';
+import {
+  idsOf,
+  inBatchTransaction,
+  lockDevices,
+  settlePushes,
+} from './pushQueue.ts';
 import { postToRelay } from './relay.ts';
 
 const BATCH_SIZE = 1000;
@@ -76,7 +81,7 @@ async function send(
       .filter(({ due }) => due.length > 0);
   const accepted = answered('accepted');
   const refused = answered('invalid');
-  await db.transaction(async connection => {
+  await inBatchTransaction(db, async connection => {
     await lockDevices(connection, deviceIdsIn([...accepted, ...refused]));
     await settlePushes(connection, pushesIn(accepted), clock());
     await clearAddresses(connection, refused, clock());

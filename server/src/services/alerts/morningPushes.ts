@@ -1,6 +1,5 @@
-import { kstInstant, type Day, type MorningNews } from '@jipkkachi/core';
-import { selectRows, type Queryable } from '../../db/sql.ts';
-import { districtPrefix } from '../deals/dealColumns.ts';
+import { kstInstant } from '@jipkkachi/core';
+import type { Queryable } from '../../db/sql.ts';
 import { MORNING, morningPushDay } from './pushTimes.ts';
 
 /** Whether device `v` still lacks the push for report `r`. */
@@ -57,32 +56,3 @@ export const queueMorningPushes = (
        where r.date = $1 limit $4))`,
     limit,
   );
-
-/** By region code. A region with no report that day is left out. */
-export async function readMorningNews(
-  db: Queryable,
-  regionCodes: string[],
-  day: Day,
-): Promise<Map<string, MorningNews>> {
-  if (regionCodes.length === 0) return new Map();
-  const rows = await selectRows<MorningNews>(
-    db,
-    `with districts as materialized (
-       select region_code, count(*) as deals,
-              count(*) filter (where is_record) as records
-       from deals where is_news and filed_on = $1 and not cancelled
-       group by region_code)
-     select r.region_code as "regionCode", r.date, r.temperature,
-            r.temperature_inputs as "temperatureInputs",
-            sum(d.deals) as "dealCount", sum(d.records) as "recordCount",
-            max(h.history_since) as "historySince",
-            bool_and(h.history_complete is true) as "historyComplete"
-     from unnest($2::text[], $3::text[]) asked (code, prefix)
-     join reports r on r.region_code = asked.code and r.date = $1
-     join districts d on starts_with(d.region_code, asked.prefix)
-     left join district_histories h on h.region_code = d.region_code
-     group by r.region_code, r.date`,
-    [day, regionCodes, regionCodes.map(districtPrefix)],
-  );
-  return new Map(rows.map(news => [news.regionCode, news]));
-}

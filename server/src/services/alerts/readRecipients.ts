@@ -1,15 +1,18 @@
-import { kstDay, type PushedDeal } from '@jipkkachi/core';
+import { kstDay } from '@jipkkachi/core';
+import type { Database } from '../../db/database.ts';
 import { selectRows, type Queryable } from '../../db/sql.ts';
-import { DEAL_COLUMNS, DEAL_TABLES } from '../deals/dealColumns.ts';
 import { WANTED_KIND } from './alertKind.ts';
 import type { Moment } from './moment.ts';
-import { readMorningNews } from './morningPushes.ts';
 import type { Recipient, WaitingPush } from './planPushes.ts';
+import { subjectsAt } from './subjects.ts';
 
 type DeviceRow = Omit<Recipient, 'news' | 'waiting'> & {
   morningRegion: string | null;
 };
-type PushRow = Omit<WaitingPush, 'deal'> & { dealId: string | null };
+type PushRow = Omit<WaitingPush, 'deal'> & {
+  dealId: string | null;
+  dataVersion: number;
+};
 
 const DEVICES = `
   select id, platform, push_token as "pushToken", language,
@@ -29,53 +32,46 @@ const PUSHES = `
            select ${WANTED_KIND} from deals d, devices v, favorites f
            where d.id = p.deal_id and v.id = p.device_id
              and f.device_id = v.id and f.complex_id = d.complex_id)
-         end as kind
+         end as kind,
+         (select version from data_version) as "dataVersion"
   from pushes p
   where p.device_id = any($1) and (p.created_at <= $2 or p.place is not null)`;
 
-const distinct = (values: (string | null)[]): string[] =>
-  [...new Set(values)].filter(value => value !== null);
-
-async function readDeals(
-  db: Queryable,
-  ids: string[],
-): Promise<Map<string, PushedDeal>> {
-  if (ids.length === 0) return new Map();
-  const deals = await selectRows<PushedDeal>(
-    db,
-    `select ${DEAL_COLUMNS}, h.history_since as "historySince",
-            h.history_complete is true as "historyComplete"
-     from ${DEAL_TABLES}
-     left join district_histories h on h.region_code = d.region_code
-     where d.id = any($1)`,
-    [ids],
-  );
-  return new Map(deals.map(deal => [deal.id, deal]));
-}
-
 /** All that `planPushes` needs to know of these devices. */
 export async function readRecipients(
-  db: Queryable,
+  db: Database,
+  connection: Queryable,
   deviceIds: string[],
   { now, madeBy }: Moment,
 ): Promise<Recipient[]> {
-  const devices = await selectRows<DeviceRow>(db, DEVICES, [deviceIds]);
-  const pushes = await selectRows<PushRow>(db, PUSHES, [deviceIds, madeBy]);
-  const deals = await readDeals(db, distinct(pushes.map(p => p.dealId)));
+  const devices = await selectRows<DeviceRow>(connection, DEVICES, [deviceIds]);
+  const pushes = await selectRows<PushRow>(connection, PUSHES, [
+    deviceIds,
+    madeBy,
+  ]);
+  if (!pushes[0]) return [];
+  const subjects = subjectsAt(db, pushes[0].dataVersion);
+  const deals = await subjects.readDeals(
+    connection,
+    pushes.flatMap(({ dealId }) => dealId ?? []),
+  );
 
-  const waiting = new Map(devices.map(({ id }) => [id, [] as WaitingPush[]]));
-  for (const { dealId, ...push } of pushes) {
-    const deal = deals.get(dealId ?? '') ?? null;
-    waiting.get(push.deviceId)!.push({ ...push, deal });
+  const today = kstDay(now);
+  const recipients = new Map<string, DeviceRow & Recipient>(
+    devices.map(device => [device.id, { ...device, waiting: [] }]),
+  );
+  for (const push of pushes) {
+    const recipient = recipients.get(push.deviceId)!;
+    const { dealId } = push;
+    const { morningRegion } = recipient;
+    recipient.waiting.push({ ...push, deal: deals.get(dealId ?? '') ?? null });
+    if (!dealId && morningRegion) {
+      recipient.news = await subjects.readNews(
+        connection,
+        morningRegion,
+        today,
+      );
+    }
   }
-  const regions = devices
-    .filter(({ id }) => waiting.get(id)!.some(({ deal }) => !deal))
-    .map(({ morningRegion }) => morningRegion);
-  const news = await readMorningNews(db, distinct(regions), kstDay(now));
-
-  return devices.map(({ morningRegion, ...device }) => ({
-    ...device,
-    news: news.get(morningRegion ?? ''),
-    waiting: waiting.get(device.id)!,
-  }));
+  return [...recipients.values()];
 }
