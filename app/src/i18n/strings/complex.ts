@@ -25,7 +25,7 @@ export const complex = defineStrings({
       signed: 'signed {{date}}',
       againstPeak: 'From the previous peak',
       againstSizePeak: 'From the previous {{size}}㎡ peak',
-      noPeak: 'No earlier deal to compare it with',
+      noPeak: 'No earlier deal of this size to compare it with',
       cancelled:
         'This deal was cancelled, so it counts toward no peak or price.',
       unlisted:
@@ -102,8 +102,8 @@ export const complex = defineStrings({
     notFound: '단지를 찾을 수 없어요',
     units_one: '{{count, grouped}}세대',
     units_other: '{{count, grouped}}세대',
-    built_one: '{{year}}년 · {{nthYear}}년차',
-    built_other: '{{year}}년 · {{nthYear}}년차',
+    built_one: '{{year}}년 · {{count}}년차',
+    built_other: '{{year}}년 · {{count}}년차',
     builtNew: '{{year}}년 · 신축',
     missing: { units: '세대수 —', built: '준공 —', builder: '시공사 —' },
     filter: {
@@ -121,7 +121,7 @@ export const complex = defineStrings({
       signed: '{{date}} 계약',
       againstPeak: '이전 최고가보다',
       againstSizePeak: '{{size}}㎡ 이전 최고가보다',
-      noPeak: '비교할 이전 거래가 없어요',
+      noPeak: '이 면적에는 비교할 이전 거래가 없어요',
       cancelled: '취소된 거래라서 최고가와 시세에 넣지 않아요.',
       unlisted: '공개 자료에서 빠진 거래라서 최고가와 시세에 넣지 않아요.',
       none: '이 면적의 거래는 모두 취소됐거나 공개 목록에서 빠졌어요.',

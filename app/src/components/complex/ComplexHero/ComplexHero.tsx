@@ -21,15 +21,16 @@ export function ComplexHero({
   complex,
   isLoading,
 }: ComplexHeroProps): ReactNode {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const addressOf = useAddress();
   const thisYear = Number(useToday().slice(0, 4));
 
   function built(year: number): string {
     const age = thisYear - year;
     // Korean counts the year of completion as the first.
+    const count = i18n.language === 'ko' ? age + 1 : age;
     return age > 0
-      ? t('complex.built', { year, count: age, nthYear: age + 1 })
+      ? t('complex.built', { year, count })
       : t('complex.builtNew', { year });
   }
 
