@@ -1,5 +1,5 @@
-import { expect, test } from 'vitest';
-import { filing } from '../support/world.ts';
+import { beforeAll, expect, test } from 'vitest';
+import { filing, startWorld } from '../support/world.ts';
 import {
   bundangDeal,
   mapoRecord,
@@ -8,6 +8,13 @@ import {
 } from './support/mornings.ts';
 import { openApp } from './support/openApp.ts';
 
+/** Shared by the tests that change nothing on the server. */
+let saturday;
+beforeAll(async () => {
+  saturday = await saturdayWorld(startWorld);
+  return saturday.stop;
+});
+
 const recordCard = (app, name) => app.button(new RegExp(`^\\d+ ${name}`));
 
 const wordsOf = async locator =>
@@ -15,18 +22,18 @@ const wordsOf = async locator =>
 
 const tableOrder = app =>
   app
-    .button(/median .* per ㎡/)
+    .button(/median per ㎡/)
     .evaluateAll(rows => rows.map(row => row.ariaLabel.match(/\w+(?=-gu)/)[0]));
 
 test('a record card carries its evidence, and opens its complex', async () => {
-  const app = await openApp(await saturdayWorld());
+  const app = await openApp(saturday);
   await app.sees("Today's report");
 
   expect(await wordsOf(recordCard(app, '대치푸른숲'))).toBe(
     [
       '1 대치푸른숲 Direct deal Gangnam-gu, Seoul · 대치동',
       '33억 ▲ 3억 · 10.0% Net 76.79㎡ (23.2 pyeong) · 9F · Contract Jul 28',
-      'Highest since 2025-09',
+      'Highest since 2026-01',
       'Previous peak 30억 Mar 14, 2026 · Net 84.97㎡ (25.7 pyeong) · 18F',
       'Same-size peak 25억 ▲ 32.0% Jan 20, 2026 · Net 76.5㎡ (23.1 pyeong) · 12F',
     ].join(' '),
@@ -40,7 +47,7 @@ test('a record card carries its evidence, and opens its complex', async () => {
 });
 
 test('the gauge gives its inputs, and why it is provisional', async () => {
-  const app = await openApp(await saturdayWorld());
+  const app = await openApp(saturday);
   const gauge = app.page.getByRole('meter', { name: 'Market temperature' });
   expect(await gauge.getAttribute('aria-valuetext')).toBe('100, Hot');
   await app.sees('7 deals in 7 days · no average to compare yet');
@@ -53,8 +60,8 @@ test('the gauge gives its inputs, and why it is provisional', async () => {
 });
 
 test('the table groups by province, sorts, and leads to a district', async () => {
-  const app = await openApp(await saturdayWorld());
-  await app.page.getByLabel('Seoul in all: deals 6, records 2').waitFor();
+  const app = await openApp(saturday);
+  await app.page.getByLabel('Seoul: 6, 2 (total').waitFor();
   expect(await tableOrder(app)).toEqual(['Mapo', 'Gangnam', 'Bundang']);
   expect(await app.button(/thin median/).count()).toBe(2);
 
@@ -63,14 +70,14 @@ test('the table groups by province, sorts, and leads to a district', async () =>
   await app.tap('Sort by Median/㎡, descending');
   expect(await tableOrder(app)).toEqual(['Mapo', 'Gangnam', 'Bundang']);
 
-  await app.tap(/^Mapo-gu: deals 5, median 1,500만 per ㎡, records 1$/);
-  await app.page.getByLabel(/^상암동: deals 4, median 1,500만/).waitFor();
+  await app.tap('Mapo-gu: 5, 1,500만, 1 (deals');
+  await app.page.getByLabel('상암동: 4, 1,500만, 0').waitFor();
   await app.tap('Back');
   await app.button('Change region: Nationwide').waitFor();
 });
 
 test('the region is picked in Korean, and remembered', async () => {
-  const app = await openApp(await saturdayWorld(), { language: 'ko' });
+  const app = await openApp(saturday, { language: 'ko' });
   const pick = (role, name) => app.page.getByRole(role, { name }).click();
 
   await app.tap('지역 변경: 전국');
@@ -85,7 +92,7 @@ test('the region is picked in Korean, and remembered', async () => {
 
   await app.restart();
   await app.button('지역 변경: 서울 마포구').waitFor();
-  await app.sees('2025년 9월 이후 최고가');
+  await app.sees('2025년 11월 이후 최고가');
 });
 
 test("Saturday's report is one tap from Sunday's", async () => {
@@ -106,11 +113,18 @@ test("Saturday's report is one tap from Sunday's", async () => {
   await app.sees('Report for Sat, Aug 15');
   await morning(world, '2026-08-17', bundangDeal({ floor: 4 }));
   await app.foreground();
-  await app.button('Previous day, Sun, Aug 16').waitFor();
+  await app.tap('Previous day, Sun, Aug 16');
+
+  // Nor does the morning push.
+  await app.sees('Report for Sun, Aug 16');
+  world.setNow('2026-08-17 07:00');
+  await app.foreground();
+  await app.tap(/^Morning report/);
+  await app.sees("Today's report");
 });
 
 test('the report is shared as text', async () => {
-  const app = await openApp(await saturdayWorld(), { language: 'ko' });
+  const app = await openApp(saturday, { language: 'ko' });
   await app.tap('리포트 공유');
   expect(await app.page.getByRole('textbox').inputValue()).toMatch(
     /전국.*2026\.8\.15.*시장 온도 100.*1\. 대치푸른숲.*국토교통부/s,

@@ -73,7 +73,7 @@ test('a saved report has its stamp, and claims nothing about a later day', async
   await app.setOffline(true);
   await app.restart();
   await app.sees("Can't refresh — showing saved data");
-  await app.sees('Last updated Aug 16 07:00');
+  await app.sees('Last updated Aug 16 06:40');
   await app.sees('대치푸른숲');
   expect(await app.text(/today/i).count()).toBe(0);
 });

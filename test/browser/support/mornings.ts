@@ -21,9 +21,9 @@ export const bundangDeal = (changes = {}) =>
     ...changes,
   });
 
-/** Loads these filings at 07:00 on the day. */
+/** Loads these filings on the day, before the morning push is due. */
 export async function morning(world, day, ...filings) {
-  world.setNow(`${day} 07:00`);
+  world.setNow(`${day} 06:40`);
   world.feed.add(...filings);
   await world.load();
 }
@@ -32,8 +32,8 @@ export async function morning(world, day, ...filings) {
  * Saturday 2026-08-15 has the first report: five deals in Mapo, one in Gangnam
  * and one in Bundang. Gangnam's and one of Mapo's are records.
  */
-export async function saturdayWorld() {
-  const world = await testWorld();
+export async function saturdayWorld(start = testWorld) {
+  const world = await start();
   await morning(
     world,
     '2026-08-14',

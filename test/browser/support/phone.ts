@@ -42,7 +42,7 @@ export async function startPhone(
     build: { outDir: pageDir },
     preview: { ...listenerConfig({ apiUrl, controlsUrl }), port: 0 },
   });
-  const { origin } = new URL(server.resolvedUrls.local[0]);
+  const { origin } = new URL(server.resolvedUrls!.local[0]!);
   const stored = [
     { name: 'now', value: clock().toISOString() },
     { name: 'hasControls', value: String(Boolean(controlsUrl)) },
@@ -55,11 +55,14 @@ export async function startPhone(
     offline,
     storageState: { cookies: [], origins: [{ origin, localStorage: stored }] },
   });
-  context.setDefaultTimeout(20_000);
+  context.setDefaultTimeout(30_000);
 
   // An installed app has its own files without a connection.
   await context.route(
-    url => url.origin === origin && !/^\/(api|controls)\//.test(url.pathname),
+    url =>
+      offline &&
+      url.origin === origin &&
+      !/^\/(api|controls)\//.test(url.pathname),
     route => {
       const { pathname } = new URL(route.request().url());
       const file = pathname === '/' ? 'index.html' : pathname;
@@ -119,7 +122,8 @@ export async function startPhone(
 
     async setOffline(isOffline: boolean) {
       await phone.syncClock();
-      await context.setOffline(isOffline);
+      offline = isOffline;
+      await context.setOffline(offline);
     },
 
     async stop() {

@@ -45,7 +45,7 @@ export function DateStepper({
         accessible
         role="group"
         aria-label={format.dayWithWeekday(date)}
-        style={styles.date}>
+        style={[styles.date, !tile && styles.pillDate]}>
         {tile ? (
           <>
             <Text variant="tag" color="onTile" maxFontSizeMultiplier={1.3}>

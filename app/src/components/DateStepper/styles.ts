@@ -20,4 +20,5 @@ export const useStyles = makeStyles(({ colors }) => ({
     marginHorizontal: -space.sm,
     pointerEvents: 'none',
   },
+  pillDate: { minWidth: 62 },
 }));

@@ -25,19 +25,21 @@ export function AreaRow({ row, date }: AreaRowProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const styles = useStyles();
-  const { name, regionCode, dealCount, recordCount } = row;
+  const { name, regionCode, recordCount } = row;
+  const deals = formatCount(row.dealCount);
+  const records = formatCount(recordCount);
   const median = formatPrice(row.medianManwonPerM2);
   const thin = isThin(row);
 
   const label = t(`report.table.${thin ? 'thinRow' : 'row'}`, {
-    ...row,
-    median,
+    name,
+    figures: [deals, median, records].join(', '),
     needed: FIRM_MEDIAN_DEALS,
   });
   const line = (
     <TableLine
       name={<Text>{name}</Text>}
-      dealCount={<TableFigure>{formatCount(dealCount)}</TableFigure>}
+      dealCount={<TableFigure>{deals}</TableFigure>}
       medianManwonPerM2={
         <TableFigure color={thin ? 'muted' : 'ink'}>
           {thin ? `*${median}` : median}
@@ -45,7 +47,7 @@ export function AreaRow({ row, date }: AreaRowProps): ReactNode {
       }
       recordCount={
         <TableFigure color={recordCount > 0 ? 'up' : 'muted'}>
-          {formatCount(recordCount)}
+          {records}
         </TableFigure>
       }
     />

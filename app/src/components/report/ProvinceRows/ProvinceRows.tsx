@@ -26,14 +26,19 @@ export function ProvinceRows({ group, date }: ProvinceRowsProps): ReactNode {
   const { rows, name, dealCount, recordCount } = group;
   const folds = rows.length > FOLDED_ROWS;
 
-  const label = t('report.table.province', { name, dealCount, recordCount });
   const action = t(`report.table.${open ? 'showFewer' : 'showAll'}`, {
     count: rows.length,
+  });
+  const deals = formatCount(dealCount);
+  const records = formatCount(recordCount);
+  const label = t('report.table.province', {
+    name,
+    figures: (folds ? [deals, action, records] : [deals, records]).join(', '),
   });
   const totals = (
     <TableLine
       name={<Text variant="label">{name}</Text>}
-      dealCount={<TableFigure total>{formatCount(dealCount)}</TableFigure>}
+      dealCount={<TableFigure total>{deals}</TableFigure>}
       medianManwonPerM2={
         folds && (
           <View style={styles.action}>
@@ -53,7 +58,7 @@ export function ProvinceRows({ group, date }: ProvinceRowsProps): ReactNode {
       }
       recordCount={
         <TableFigure total color={recordCount > 0 ? 'up' : 'muted'}>
-          {formatCount(recordCount)}
+          {records}
         </TableFigure>
       }
     />
@@ -63,7 +68,7 @@ export function ProvinceRows({ group, date }: ProvinceRowsProps): ReactNode {
     <>
       {folds ? (
         <Touchable
-          aria-label={`${label}, ${action}`}
+          aria-label={label}
           aria-expanded={open}
           onPress={() => setOpen(!open)}
           style={styles.totals}>

@@ -7,7 +7,6 @@ import { BackButton } from '../../BackButton';
 import { DateStepper } from '../../DateStepper';
 import { GradientHeader } from '../../GradientHeader';
 import { Shimmer } from '../../Shimmer';
-import { RegionPicker } from '../RegionPicker';
 import { ReportNoticeBanner } from '../ReportNoticeBanner';
 import { ReportTitle } from '../ReportTitle';
 import { Temperature } from '../Temperature';
@@ -32,9 +31,11 @@ export function ReportHero({
       <View style={styles.top}>
         <View style={styles.title}>
           {onPickRegion ? (
-            <RegionPicker regionCode={regionCode} onPick={onPickRegion}>
-              <ReportTitle regionCode={regionCode} date={date} opensPicker />
-            </RegionPicker>
+            <ReportTitle
+              regionCode={regionCode}
+              date={date}
+              onPickRegion={onPickRegion}
+            />
           ) : (
             <BackButton />
           )}

@@ -9,7 +9,7 @@ export const styles = StyleSheet.create({
     paddingTop: space.sm,
     paddingBottom: space.md,
   },
-  title: { flex: 1, paddingTop: 2 },
+  title: { flex: 1, paddingTop: 2, marginBottom: -6 },
   stackedTitle: { paddingBottom: space.md },
   // As tall as the temperature, so that the page holds still when it arrives.
   loading: { height: 182, justifyContent: 'space-around' },

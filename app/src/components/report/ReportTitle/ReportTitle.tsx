@@ -6,6 +6,7 @@ import { useRegionNames } from '../../../hooks/useRegionNames';
 import { useToday } from '../../../hooks/useToday';
 import { Icon } from '../../Icon';
 import { Text } from '../../Text';
+import { RegionPicker } from '../RegionPicker';
 
 /** A word too long to sit beside the date tile in the largest type. */
 const LONG_WORD = /[가-힣]{6}|\w{11}/;
@@ -13,13 +14,13 @@ const LONG_WORD = /[가-힣]{6}|\w{11}/;
 interface ReportTitleProps {
   regionCode: string;
   date: Day | undefined;
-  opensPicker?: boolean;
+  onPickRegion?(regionCode: string): void;
 }
 
 export function ReportTitle({
   regionCode,
   date,
-  opensPicker,
+  onPickRegion,
 }: ReportTitleProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
@@ -32,18 +33,28 @@ export function ReportTitle({
     return t('report.dated', { day: format.dayWithWeekday(date) });
   }
 
+  const title = (
+    <Text
+      role="heading"
+      variant={LONG_WORD.test(region) ? 'section' : 'title'}
+      maxFontSizeMultiplier={1.2}>
+      {region}
+      {onPickRegion && <Icon name="chevron-down" size={24} />}
+    </Text>
+  );
+
   return (
     <>
       <Text variant="caption" maxFontSizeMultiplier={1.5}>
         {caption()}
       </Text>
-      <Text
-        role="heading"
-        variant={LONG_WORD.test(region) ? 'section' : 'title'}
-        maxFontSizeMultiplier={1.2}>
-        {region}
-        {opensPicker && <Icon name="chevron-down" size={24} />}
-      </Text>
+      {onPickRegion ? (
+        <RegionPicker regionCode={regionCode} onPick={onPickRegion}>
+          {title}
+        </RegionPicker>
+      ) : (
+        title
+      )}
     </>
   );
 }
