@@ -70,14 +70,6 @@ export const pageConfig = (
   build: { rolldownOptions: { moduleTypes } },
 });
 
-const forward = (prefix: string, target: string) => ({
-  [`${prefix}/`]: {
-    target,
-    changeOrigin: true,
-    rewrite: (path: string) => path.slice(prefix.length),
-  },
-});
-
 /** Serves this machine alone, with the backends on the page's own origin. */
 export const listenerConfig = ({
   apiUrl,
@@ -85,7 +77,11 @@ export const listenerConfig = ({
 }: Backends): { host: string; proxy: Record<string, ProxyOptions> } => ({
   host: '127.0.0.1',
   proxy: {
-    ...forward('/api', apiUrl),
-    ...(controlsUrl && forward('/controls', controlsUrl)),
+    '/api/': {
+      target: apiUrl,
+      changeOrigin: true,
+      rewrite: path => path.slice('/api'.length),
+    },
+    ...(controlsUrl && { '/controls/': { target: controlsUrl } }),
   },
 });

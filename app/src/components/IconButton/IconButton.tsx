@@ -38,7 +38,11 @@ export function IconButton({
       style={[styles.button, styles[ground], disabled && styles.disabled]}>
       <Icon name={icon} color={color} size={size} />
       {badge > 0 && (
-        <Badge size={18} maxFontSizeMultiplier={1} style={styles.badge}>
+        <Badge
+          aria-hidden
+          size={18}
+          maxFontSizeMultiplier={1}
+          style={styles.badge}>
           {badge > LARGEST_BADGE ? `${LARGEST_BADGE}+` : badge}
         </Badge>
       )}
