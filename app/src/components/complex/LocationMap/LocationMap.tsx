@@ -1,9 +1,9 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button } from '../../Button';
 import { Card } from '../../Card';
 import { Icon } from '../../Icon';
+import { Text } from '../../Text';
 import { useStyles } from './styles';
 import { useMapDrawing } from './useMapDrawing';
 
@@ -20,7 +20,7 @@ export function LocationMap({
 }: LocationMapProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { drawing, failed, retry } = useMapDrawing();
+  const { drawing, failed } = useMapDrawing();
   const [width, setWidth] = useState(0);
   return (
     <Card style={styles.card}>
@@ -35,7 +35,9 @@ export function LocationMap({
           <View style={styles.placeholder}>
             <Icon name="map-outline" size={32} color="faint" />
             {failed && (
-              <Button kind="text" label={t('common.retry')} onPress={retry} />
+              <Text variant="caption" color="muted">
+                {t('complex.location.failed')}
+              </Text>
             )}
           </View>
         )}

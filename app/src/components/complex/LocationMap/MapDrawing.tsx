@@ -91,15 +91,17 @@ export function MapDrawing({
         )}
       </Canvas>
       {placeNames(scene, regionNames.name).map(name => (
-        <Text
+        <View
           key={name.code}
-          variant={name.isOwn ? 'tag' : 'small'}
-          color={name.isOwn ? 'accent' : 'muted'}
-          centered
-          allowFontScaling={false}
           style={[styles.name, { left: name.centre, top: name.top }]}>
-          {name.text}
-        </Text>
+          <Text
+            variant={name.isOwn ? 'tag' : 'small'}
+            color={name.isOwn ? 'accent' : 'muted'}
+            allowFontScaling={false}
+            style={name.isOwn && styles.ownName}>
+            {name.text}
+          </Text>
+        </View>
       ))}
       <View style={styles.scale}>
         <Text variant="small" color="muted" allowFontScaling={false}>

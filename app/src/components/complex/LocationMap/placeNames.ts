@@ -57,7 +57,9 @@ export function placeNames(
       width: widthOf(text),
       height: LINE_HEIGHT,
     };
-    const isUnderPin = name.isOwn && pin && touch(name, pinBox(pin));
+    // Wider than its land, a neighbour's name would seem to be another's.
+    if (!name.isOwn) return name.width <= shape.width ? [name] : [];
+    const isUnderPin = pin && touch(name, pinBox(pin));
     return [isUnderPin ? { ...name, top: pin.y + GAP } : name];
   }
 

@@ -22,6 +22,7 @@ export interface Shape {
   /** An SVG path. */
   path: string;
   middle: Point;
+  width: number;
 }
 
 /** All that a map shows, in points from its top left corner. */
@@ -38,6 +39,7 @@ export interface Scene {
 const MARGIN = 36;
 const KM_PER_DEGREE_OF_LATITUDE = 111;
 const SMALLEST_SPAN_DEGREES = 0.03;
+const SURROUNDINGS_DEGREES = 0.08;
 const SCALE_STEPS_KM = [0.5, 1, 2, 5, 10, 20, 50, 100, 200];
 const SHORTEST_SCALE_BAR = 28;
 
@@ -45,6 +47,21 @@ const cornersOf = ({ west, south, east, north }: Bounds): LngLat[] => [
   [west, north],
   [east, south],
 ];
+
+function frameOf(district?: Outline, location?: LngLat): Bounds {
+  if (!location) {
+    return (
+      district?.frame ??
+      boundsOf(OUTLINES.flatMap(({ frame }) => cornersOf(frame)))
+    );
+  }
+  if (district) return boundsOf([...cornersOf(district.frame), location]);
+  const [lng, lat] = location;
+  return boundsOf([
+    [lng, lat - SURROUNDINGS_DEGREES],
+    [lng, lat + SURROUNDINGS_DEGREES],
+  ]);
+}
 
 /** Across one district, a flat map with narrowed longitudes is exact enough. */
 function fit({ west, south, east, north }: Bounds, { width, height }: Size) {
@@ -72,16 +89,12 @@ export function sceneOf(
   size: Size,
 ): Scene {
   const district = outlineOf(regionCode);
-  const framed = (district ? [district] : OUTLINES).flatMap(({ frame }) =>
-    cornersOf(frame),
-  );
-  const { project, pointsPerKm } = fit(
-    boundsOf(location ? [...framed, location] : framed),
-    size,
-  );
+  const { project, pointsPerKm } = fit(frameOf(district, location), size);
+  const cornersOnMap = (bounds: Bounds) =>
+    cornersOf(bounds).map(project) as [Point, Point];
 
   function isInView({ bounds }: Outline): boolean {
-    const [first, last] = cornersOf(bounds).map(project) as [Point, Point];
+    const [first, last] = cornersOnMap(bounds);
     return (
       first.x < size.width && first.y < size.height && last.x > 0 && last.y > 0
     );
@@ -94,11 +107,15 @@ export function sceneOf(
     return `M${points.join('L')}Z`;
   }
 
-  const shapeOf = ({ codes, rings, middle }: Outline): Shape => ({
-    codes,
-    path: rings().map(pathOf).join(''),
-    middle: project(middle),
-  });
+  function shapeOf({ codes, rings, middle, frame }: Outline): Shape {
+    const [first, last] = cornersOnMap(frame);
+    return {
+      codes,
+      path: rings().map(pathOf).join(''),
+      middle: project(middle),
+      width: last.x - first.x,
+    };
+  }
 
   const km =
     SCALE_STEPS_KM.find(step => step * pointsPerKm >= SHORTEST_SCALE_BAR) ??

@@ -24,6 +24,12 @@ export const useStyles = makeStyles(({ colors }) => ({
     position: 'absolute',
     width: NAME_BOX_WIDTH,
     marginLeft: -NAME_BOX_WIDTH / 2,
+    alignItems: 'center',
+  },
+  ownName: {
+    paddingHorizontal: space.xs,
+    borderRadius: radius.pill,
+    backgroundColor: colors.accentSoft,
   },
   scale: { position: 'absolute', left: space.md, bottom: space.md },
   scaleBar: {

@@ -6,7 +6,6 @@ type DrawingModule = typeof import('./MapDrawing');
 interface LoadedDrawing {
   drawing: DrawingModule | undefined;
   failed: boolean;
-  retry(): void;
 }
 
 /** Skia and the outlines are large, so they load when a map first shows. */
@@ -16,11 +15,10 @@ export function useMapDrawing(): LoadedDrawing {
   const [failed, setFailed] = useState(false);
 
   useEffect(() => {
-    if (failed) return;
     loadSkia()
       .then(() => import('./MapDrawing'))
       .then(setDrawing, () => setFailed(true));
-  }, [loadSkia, failed]);
+  }, [loadSkia]);
 
-  return { drawing, failed, retry: () => setFailed(false) };
+  return { drawing, failed };
 }
