@@ -1,0 +1,3 @@
+<resources>
+    <string name="app_name">집까치</string>
+</resources>
