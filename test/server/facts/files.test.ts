@@ -26,7 +26,7 @@ async function edited(pending, edit) {
   return file;
 }
 
-const cutShort = bytes => bytes.subarray(0, -30);
+const cutShort = bytes => bytes.subarray(0, -60);
 
 function spoilFirstMember(bytes) {
   const dataStart = 30 + bytes.readUInt16LE(26) + bytes.readUInt16LE(28);

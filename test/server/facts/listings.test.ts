@@ -78,7 +78,7 @@ test('a running API shows the facts after an import', async () => {
 
 test('the Seoul file fills what K-apt leaves blank or fills with nonsense', async () => {
   await importFiles(
-    basic([basicRow({ 시공사: '.', 총주차대수: '0', 난방방식: '' })]),
+    basic([basicRow({ 시공사: '.', 총주차대수: '1', 난방방식: '' })]),
   );
   expect(await factsOf()).toMatchObject({
     builder: null,
@@ -153,6 +153,24 @@ test('two listings that fit equally give a dash', async () => {
   );
   expect(file).toMatchObject({ matched: 0, ambiguous: 2 });
   expect((await factsOf()).builder).toBeNull();
+});
+
+test('a renamed complex is matched again', async () => {
+  const address = { 법정동주소: '서울특별시 마포구 도화동', 도로명주소: '' };
+  await importFiles(basic([basicRow({ ...address, 단지명: '솔빛마을' })]));
+  const before = filing({
+    complexId: '11440-3',
+    name: '시영',
+    dongName: '도화동',
+  });
+  world.feed.add(before);
+  await world.loadQuickly();
+  expect((await factsOf('11440-3')).units).toBeNull();
+
+  world.feed.remove(before);
+  world.feed.add({ ...before, name: '솔빛마을' });
+  await world.loadQuickly();
+  expect((await factsOf('11440-3')).units).toBe(1360);
 });
 
 test('a complex that first trades later gets its facts from that load', async () => {

@@ -183,6 +183,15 @@ describe('a complex does not match', () => {
     ).toEqual(['해운대자이 = 해운대자이', '해운대자이2단지 ? 해운대자이']);
   });
 
+  test('a listing that joins the work of two builders', () => {
+    expect(
+      matches(
+        [place('현대', 1988, '우동 1'), place('우성', 1988, '우동 1')],
+        [place('현대우성', 1988, '우동 1')],
+      ),
+    ).toEqual(['우성 ? 현대우성', '현대 ? 현대우성']);
+  });
+
   test("by name a listing at its namesake's address", () => {
     expect(
       matches(

@@ -27,6 +27,7 @@ export const basicRow = (changes = {}) => ({
   난방방식: '지역난방',
   시공사: '(주)똠방건설',
   총주차대수: '1700',
+  '전기차충전시설(상세)': '◆1◆|지하|벽부형충전기|완속|4|',
   ...changes,
 });
 
@@ -49,6 +50,7 @@ export const seoulRow = (changes = {}) => ({
 const FACT_TABLES = [
   'listings',
   'listing_matches',
+  'matched_districts',
   'billed_areas',
   'common_fees',
   'dong_parcels',

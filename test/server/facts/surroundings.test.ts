@@ -242,6 +242,23 @@ describe('the school district', () => {
     ]);
   });
 
+  test('ends at a slanting edge ten metres from the complex', async () => {
+    const [southWest, northWest, northEast, southEast] = squareAround(
+      northOfHome(15),
+      40,
+    );
+    await importFiles(
+      home(),
+      zipOf('초등', [
+        zone('건너초통학구역', [southWest, northWest, northEast, southWest]),
+        zone('우리초통학구역', [southWest, northEast, southEast, southWest]),
+      ]),
+    );
+    expect((await factsOf()).schoolDistricts).toEqual([
+      { level: 'elementary', name: '우리초통학구역' },
+    ]);
+  });
+
   test('can come from an unzipped shapefile', async () => {
     const parts = shapefileParts('loose', [
       zone('서초중학구', squareAround(HOME, 50)),

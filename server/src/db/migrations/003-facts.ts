@@ -25,6 +25,12 @@ create table listing_matches (
   primary key (complex_id, code)
 );
 
+-- A digest of each district's complexes as they were when last matched.
+create table matched_districts (
+  region_code text collate "C" primary key,
+  digest numeric not null
+);
+
 create table billed_areas (
   code text collate "C" primary key,
   area_m2 double precision not null
@@ -64,7 +70,8 @@ create table school_zones (
   name text not null,
   level text not null check (level in ('elementary', 'middle')),
   bounds box not null,
-  -- Parts and holes alike: a point is inside if an odd number of them hold it.
+  -- In millionths of a degree. Parts and holes alike: a point is inside if an
+  -- odd number of them hold it.
   rings polygon[] not null
 );
 create index on school_zones using gist (bounds);

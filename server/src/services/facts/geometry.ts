@@ -16,6 +16,16 @@ export const isInKorea = ({ lng, lat }: Point): boolean =>
 
 export const pointLiteral = ({ lng, lat }: Point): string => `(${lng},${lat})`;
 
+/** In plain degrees, PostgreSQL's tolerance puts a point 50 m out on the edge. */
+const RING_UNITS_PER_DEGREE = 1e6;
+
+export function ringLiteral(ring: Point[]): string {
+  const corners = ring
+    .flatMap(({ lng, lat }) => [lng, lat])
+    .map(degrees => Math.round(degrees * RING_UNITS_PER_DEGREE));
+  return `(${corners.join()})`;
+}
+
 /** SQL for an area that holds every point within `metres` of `point`. */
 export const sqlAround = (point: string, metres: number): string =>
   `circle(${point}, ${metres / SHORTEST_DEGREE_M})`;
@@ -23,5 +33,6 @@ export const sqlAround = (point: string, metres: number): string =>
 /** SQL that is true if the school zone contains `point`. */
 export const sqlZoneContains = (zone: string, point: string): string =>
   `${zone}.bounds @> box(${point}) and (
-    select count(*) % 2 = 1 from unnest(${zone}.rings) ring where ring @> ${point}
+    select count(*) % 2 = 1 from unnest(${zone}.rings) ring
+    where ring @> (${point} * point(${RING_UNITS_PER_DEGREE}, 0))
   )`;

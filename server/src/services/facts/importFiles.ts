@@ -6,7 +6,7 @@ import { messageOf } from '../../log.ts';
 import { distinctFiles, readEntries } from './files/readEntries.ts';
 import type { ReportProgress } from './files/tables.ts';
 import type { Layout } from './layouts/layout.ts';
-import { rematch } from './linkNewComplexes.ts';
+import { matchEveryComplex } from './linkNewComplexes.ts';
 import { stageFile, type Tally } from './stageFile.ts';
 import { lockFacts, syncRows } from './syncRows.ts';
 
@@ -46,14 +46,13 @@ async function storeFile(
   const { layout, tally } = await stageFile(connection, entries, staged);
   const { table, rows, replaces } = layout.storage;
   await lockFacts(connection);
-  const stored = await syncRows(
+  const changed = await syncRows(
     connection,
     table,
     rows(staged),
     replaces(staged),
   );
-  const rematched = table === 'listings' && (await rematch(connection));
-  const changed = stored || rematched;
+  if (changed && table === 'listings') await matchEveryComplex(connection);
   if (changed) await raiseDataVersion(connection);
   return { file, changed, ...tally, layout, staged };
 }

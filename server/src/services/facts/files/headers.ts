@@ -54,5 +54,5 @@ export function unknownColumns(rows: string[][], layouts: Layout[]): BadFile {
     }
   }
   const kinds = layouts.map(({ kind }) => kind).join(', ');
-  return new BadFile(`it has the columns of no known file (${kinds})`);
+  return new BadFile(`it starts with the columns of no known file (${kinds})`);
 }

@@ -52,7 +52,7 @@ async function* tableEntries(
     const { layout, width, pick } = header;
     if (evenRows && (row.length < width || filledCount(row.slice(width)))) {
       throw new BadFile(
-        `row ${rowNumber} has ${row.length} cells and the header has ${width}: the file was cut short or edited`,
+        `row ${rowNumber} has ${row.length} cells and the header has ${width}: the file is cut short, or mixes separators or line endings`,
       );
     }
     yield { layout, rowNumber, cells: pick(row) };

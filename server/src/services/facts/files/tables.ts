@@ -10,6 +10,8 @@ import { checkedZipMembers } from './archives.ts';
 export type ReportProgress = (done: number, total: number) => void;
 
 const ENCODING_SAMPLE_BYTES = 256 * 1024;
+/** Not "|", which K-apt's cells are full of. */
+const SEPARATORS = [',', '\t', ';'];
 
 export async function* csvRows(
   file: string,
@@ -23,7 +25,7 @@ export async function* csvRows(
   const rows: AsyncIterable<string[]> = pipeline(
     bytes,
     iconv.decodeStream(String(encoding)),
-    Papa.parse(Papa.NODE_STREAM_INPUT, {}),
+    Papa.parse(Papa.NODE_STREAM_INPUT, { delimitersToGuess: SEPARATORS }),
     // A failure also ends the loop below.
     () => undefined,
   );

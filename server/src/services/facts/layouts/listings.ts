@@ -38,6 +38,12 @@ const ifKnown = (text: string): CopyValue =>
     ? text
     : null;
 
+/** Dozens of real rows give one parking space to hundreds of flats. */
+function believableParking({ parkingSpaces, units }: ListingRow): CopyValue {
+  const perUnit = parkingSpaces && units ? parkingSpaces / units : 0;
+  return perUnit >= 0.1 && perUnit <= 7 ? parkingSpaces : null;
+}
+
 function readListing(row: ListingRow): Reading {
   const { code, name, address } = row;
   if (!code || !name) return { skipped: 'no code or name' };
@@ -57,7 +63,7 @@ function readListing(row: ListingRow): Reading {
       row.units,
       ifKnown(row.builder),
       ifKnown(row.heating),
-      row.parkingSpaces,
+      believableParking(row),
       point ? pointLiteral(point) : null,
     ],
   };

@@ -6,8 +6,8 @@ import { degreesCell, textCell } from './cells.ts';
 import { defineLayout, type Reading, type Storage } from './layout.ts';
 import { locate, type PointCells } from './locate.ts';
 
-/** Stations sit on borders, and the outlines lack newly reclaimed land. */
-const BORDER_MARGIN_M = 2000;
+/** Wide, as 미금역's address is in the wrong 구; 양원역's point is 190 km out. */
+const BORDER_MARGIN_M = 10_000;
 
 const SCHOOL_LEVELS = new Map<string, SchoolLevel>([
   ['초등학교', 'elementary'],

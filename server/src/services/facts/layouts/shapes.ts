@@ -5,7 +5,7 @@ import polylabel from 'polylabel';
 import type { Position, Shape } from '../files/shapefiles.ts';
 import {
   isInKorea,
-  pointLiteral,
+  ringLiteral,
   sqlZoneContains,
   type Point,
 } from '../geometry.ts';
@@ -32,7 +32,7 @@ const boundsOf = (coordinates: Position[]): BBox =>
 function pointInside({ parts, toPoint }: Shape): Point {
   const poles = parts.map(rings => {
     const [left, bottom, right, top] = boundsOf(rings.flat());
-    return polylabel(rings, Math.min(right - left, top - bottom) / 20);
+    return polylabel(rings, Math.min(right - left, top - bottom) / 10);
   });
   return toPoint(poles.reduce((a, b) => (b.distance > a.distance ? b : a)));
 }
@@ -95,7 +95,7 @@ export const schoolZones = defineLayout({
     if (!name) return { skipped: 'no name' };
     const rings = shape.parts.flat().map(ring => ring.map(shape.toPoint));
     if (!rings.flat().every(isInKorea)) return MISPLACED;
-    const polygons = rings.map(ring => `"(${ring.map(pointLiteral).join()})"`);
+    const polygons = rings.map(ring => `"${ringLiteral(ring)}"`);
     // The two files have the same columns, so the name tells the level.
     const isElementary = /통학|초[^중]*$/.test(name) && !/학교?군/.test(name);
     return {

@@ -5,6 +5,8 @@ import {
   isSameName,
   numbersConflict,
   reduceName,
+  shareNumber,
+  type Name,
 } from './names.ts';
 
 interface Described {
@@ -35,6 +37,7 @@ interface Candidate extends Omit<Match, 'certain'> {
   rental: boolean;
   sameName: boolean;
   likeName: boolean;
+  sharesNumber: boolean;
 }
 
 /** In order of trust. Sharing only a dong takes the same name as well. */
@@ -66,6 +69,21 @@ const addressKeys = ({ address }: Described, part: AddressPart): string[] =>
     address[part].map(text => `${part} ${district} ${text}`),
   );
 
+const reducedNames = new WeakMap<Described, Name>();
+
+function nameOf(described: Described): Name {
+  let name = reducedNames.get(described);
+  if (!name) {
+    const { dongs, districts } = described.address;
+    const places = [...dongs, ...districts.map(regionName)].flatMap(place =>
+      place.split(' '),
+    );
+    name = reduceName(described.name, [...new Set(places)]);
+    reducedNames.set(described, name);
+  }
+  return name;
+}
+
 /** Null if something about the two says that they are not one complex. */
 function compare(
   complex: FeedComplex,
@@ -79,12 +97,7 @@ function compare(
   const sameYear = yearsApart !== null && yearsApart <= 1;
   if (foundBy === 'dongs' && !sameYear) return null;
 
-  const { dongs, districts } = complex.address;
-  const places = [...dongs, ...districts.map(regionName)].flatMap(place =>
-    place.split(' '),
-  );
-  const ours = reduceName(complex.name, places);
-  const theirs = reduceName(listing.name, places);
+  const [ours, theirs] = [nameOf(complex), nameOf(listing)];
   const sameName = isSameName(ours, theirs);
   const likeName = sameName || isLikeName(ours, theirs);
 
@@ -96,7 +109,15 @@ function compare(
   }
   if (numbersConflict(ours, theirs)) return null;
   const { code, rental } = listing;
-  return { complexId: complex.id, code, foundBy, rental, sameName, likeName };
+  return {
+    complexId: complex.id,
+    code,
+    foundBy,
+    rental,
+    sameName,
+    likeName,
+    sharesNumber: shareNumber(ours, theirs),
+  };
 }
 
 const isOneListing = (candidates: Candidate[]): boolean =>
@@ -122,11 +143,17 @@ function candidatesFor(
   return [];
 }
 
-/** One listing serves several complexes only where its name covers each. */
+/**
+ * 현대1,2차 may serve both 현대1차 and 현대2차. 현대우성 serves neither 현대 nor
+ * 우성, since it would give one of them the other's builder.
+ */
 function holdsAgainst(claim: Candidate, claims: Candidate[]): boolean {
   const rivals = claims.filter(rival => rival.complexId !== claim.complexId);
   if (claim.foundBy === 'dongs') return rivals.length === 0;
-  return claim.likeName || rivals.every(rival => rival.foundBy === 'dongs');
+  if (claim.sameName || (claim.likeName && claim.sharesNumber)) return true;
+  return rivals.every(
+    rival => rival.foundBy === 'dongs' || (claim.likeName && !rival.likeName),
+  );
 }
 
 export function matchComplexes(

@@ -1,5 +1,5 @@
 /** A complex's name, reduced to what tells it from its neighbours. */
-interface Name {
+export interface Name {
   /** Its letters, in each way that they can be read. */
   readings: string[];
   /** Of its 차 or 단지. */
@@ -11,7 +11,7 @@ const ROMAN_NUMERALS = 'ⅠⅡⅢⅣⅤⅥⅦⅧⅨⅩ';
 const FEED_NOTE = /\(([\d\s,~동-]+|고층)\)/g;
 /** The 3동 of 대림3동현대 is part of a place's name. */
 const NUMBERED_DONG = /(?<=[가-힣])\d동(?=[가-힣])/;
-const FILLER = /아파트|apt|주상복합|(?<=\d)(차|단지)|제(?=\d)/g;
+const FILLER = /아파트|apt|주상복합|제?\d+(차|단지)/g;
 
 const BRANDS_IN_HANGUL: [RegExp, string][] = [
   [/e-?편한/g, '이편한'],
@@ -55,7 +55,7 @@ export function reduceName(name: string, places: string[]): Name {
 const sameNumbers = (a: Name, b: Name): boolean =>
   a.numbers.join() === b.numbers.join();
 
-const shareNumber = (a: Name, b: Name): boolean =>
+export const shareNumber = (a: Name, b: Name): boolean =>
   a.numbers.some(number => b.numbers.includes(number));
 
 const someReading = (
