@@ -122,3 +122,9 @@ await saveCatalog(
   [2, 3].map(scale => ({ idiom: 'universal', scale })),
   ({ scale }) => render(picture(TILE), LAUNCH_ICON_POINTS * scale).toBuffer(),
 );
+
+// The welcome screen shows this one.
+await save(
+  path.join(APP, 'assets/icon.png'),
+  await render(picture(TILE), 384).toBuffer(),
+);
