@@ -94,6 +94,22 @@ test('the Seoul file fills what K-apt leaves blank or fills with nonsense', asyn
   });
 });
 
+test("the Seoul file's last address part is a lot, unless it is the road's number", async () => {
+  const row = seoulRow({ 'k-아파트명': '누리채', 나머지주소: '520번지' });
+  await importFiles(seoul([row]));
+  expect((await factsOf()).units).toBe(1000);
+  await importFiles(
+    seoul([
+      {
+        ...row,
+        나머지주소: '520',
+        kapt도로명주소: '서울특별시 마포구 백범로 520',
+      },
+    ]),
+  );
+  expect((await factsOf()).units).toBeNull();
+});
+
 test('the fee is that of the latest month ever reported', async () => {
   const feeAfter = async file => {
     await importFiles(file);

@@ -25,7 +25,7 @@ export interface Listing extends Described {
   rental: boolean;
 }
 
-export interface Match {
+interface Match {
   complexId: string;
   code: string;
   /** False if it is one of several readings, none of which is used. */
