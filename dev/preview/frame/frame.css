@@ -9,7 +9,7 @@ body {
   background: var(--ground);
 }
 
-#root {
+#frame + #root {
   flex: 1;
   min-height: 0;
   /* Keeps even what is fixed, such as a push banner, on the phone. */
@@ -115,7 +115,7 @@ body {
     gap: 48px;
   }
 
-  #root {
+  #frame + #root {
     flex: none;
     width: 390px;
     height: min(844px, 100% - 32px);
