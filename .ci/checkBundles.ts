@@ -98,6 +98,16 @@ function checkSources(sources: string[], linked: string[]): void {
   );
 }
 
+/** Under a wrong root, Metro copies images to where the app does not look. */
+function checkIosAssets(code: string, assetsFolder: string): void {
+  const folders = code.match(/(?<="httpServerLocation": ")[^"]+/g);
+  assert(folders, 'The bundle names no asset.');
+  assertNone(
+    folders.filter(folder => !existsSync(path.join(assetsFolder, folder))),
+    'The release looks for assets in folders that it lacks',
+  );
+}
+
 async function checkRelease(
   config: CliConfig,
   platform: Platform,
@@ -105,6 +115,7 @@ async function checkRelease(
   const linked = checkAutolinking(config, platform);
 
   const bundle = path.join(OUTPUT, `${platform}.jsbundle`);
+  const assets = path.join(OUTPUT, platform);
   await reactNative(
     'bundle',
     `--platform=${platform}`,
@@ -114,7 +125,7 @@ async function checkRelease(
     '--minify=false',
     `--bundle-output=${bundle}`,
     `--sourcemap-output=${bundle}.map`,
-    `--assets-dest=${path.join(OUTPUT, platform)}`,
+    `--assets-dest=${assets}`,
   );
 
   const sourceMap: { sources: string[] } = JSON.parse(
@@ -122,6 +133,8 @@ async function checkRelease(
   );
   const sources = sourceMap.sources.map(file => path.relative(ROOT, file));
   checkSources(sources, linked);
+  if (platform === 'ios')
+    checkIosAssets(await readFile(bundle, 'utf8'), assets);
 
   const bytecode = `${bundle}.hbc`;
   await run(HERMESC, ['-emit-binary', '-O', '-w', '-out', bytecode, bundle]);

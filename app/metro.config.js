@@ -1,12 +1,7 @@
 const path = require('node:path');
-const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
+const { getDefaultConfig } = require('@react-native/metro-config');
 
-const repository = path.resolve(__dirname, '..');
-
-module.exports = mergeConfig(getDefaultConfig(__dirname), {
-  // npm hoists the packages there, beside core/ and dev/.
-  watchFolders: [repository],
-  // Entry files are named from there too, since no URL can lead above Metro's
-  // root: `app/index.js` for a release, `dev/phone/index.js` for a debug build.
-  server: { unstable_serverRoot: repository },
-});
+// Metro's root is the repository, since no bundle or asset URL can lead above
+// that root, and core/, dev/ and the hoisted packages lie outside app/. So the
+// entry files are named `app/index.js` and `dev/phone/index.js`.
+module.exports = getDefaultConfig(path.resolve(__dirname, '..'));
