@@ -35,7 +35,7 @@ test('a record card carries its evidence, and opens its complex', async () => {
       '33억 ▲ 3억 · 10.0% Net 76.79㎡ (23.2 pyeong) · 9F · Contract Jul 28',
       'Highest since 2026-01',
       'Previous peak 30억 Mar 14, 2026 · Net 84.97㎡ (25.7 pyeong) · 18F',
-      'Same-size peak 25억 ▲ 32.0% Jan 20, 2026 · Net 76.5㎡ (23.1 pyeong) · 12F',
+      'Same-size peak 25억 · this deal ▲ 32.0% Jan 20, 2026 · Net 76.5㎡ (23.1 pyeong) · 12F',
     ].join(' '),
   );
   expect(await wordsOf(recordCard(app, '마포한빛타운'))).not.toMatch(
@@ -145,7 +145,7 @@ test('acceptance 7: a cancelled record leaves the top list, and the peak is reco
   world.feed.cancel(mapoRecord);
   await morning(world, '2026-08-17', bundangDeal({ floor: 3 }));
   await app.foreground();
-  await app.sees('Withdrawn record highs');
+  await app.sees('Record corrections');
   await app.button(/^마포한빛타운 Cancelled .*12억 6,000만/).waitFor();
 
   await app.tap('Previous day, Sun, Aug 16');

@@ -3,14 +3,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { build, mergeConfig } from 'vite';
-import type { TestProject } from 'vitest/node';
 import { pageConfig } from '../../../dev/preview/viteConfig.ts';
-
-declare module 'vitest' {
-  interface ProvidedContext {
-    pageDir: string;
-  }
-}
 
 /** Makes a release build of the app's page, in a folder of its own. */
 export async function buildPage() {
@@ -34,7 +27,9 @@ export async function buildPage() {
   }
 }
 
-export default async function setup(project: TestProject) {
+export default async function setup(project: {
+  provide(key: string, value: string): void;
+}) {
   const pageDir = await buildPage();
   project.provide('pageDir', pageDir);
   return () => rm(pageDir, { recursive: true });

@@ -44,10 +44,13 @@ export function PeakEvidence({ deal }: PeakEvidenceProps): ReactNode {
         line(
           t('common.evidence.sameSizePeak'),
           sameSizePeak,
-          <PeakChangeLabel
-            priceManwon={deal.priceManwon}
-            peakManwon={sameSizePeak.priceManwon}
-          />,
+          <>
+            · {t('common.evidence.thisDeal')}{' '}
+            <PeakChangeLabel
+              priceManwon={deal.priceManwon}
+              peakManwon={sameSizePeak.priceManwon}
+            />
+          </>,
         )}
     </View>
   );

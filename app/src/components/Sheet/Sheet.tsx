@@ -1,5 +1,5 @@
 import { NavigationContext } from '@react-navigation/native';
-import { type ReactNode, useContext, useEffect } from 'react';
+import { type ReactNode, useContext, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
@@ -35,6 +35,10 @@ export function Sheet({
       visible ? navigation?.addListener('blur', () => onClose()) : undefined,
     [navigation, onClose, visible],
   );
+
+  const [wasOpened, setWasOpened] = useState(visible);
+  if (visible && !wasOpened) setWasOpened(true);
+  if (!wasOpened) return null;
 
   return (
     <Portal>

@@ -1,14 +1,23 @@
-import type { ComponentClass, ReactNode } from 'react';
+import {
+  type ComponentClass,
+  type ReactNode,
+  useEffect,
+  useState,
+} from 'react';
+import { View } from 'react-native';
 import ShimmerPlaceholder from 'react-native-shimmer-placeholder';
 import { usePlatform } from '../../hooks/usePlatform';
 import type { GradientProps } from '../../services/platform';
 import { useTheme } from '../../styles';
 import { styles } from './styles';
 
+/** Saved content comes sooner, and must not queue behind an animation. */
+const STILL_MS = 350;
+
 interface ShimmerProps {
   width: number;
   height?: number;
-  /** For a bar that lies on the gradient header. */
+  /** A still, see-through bar, for the gradient header. */
   glass?: boolean;
 }
 
@@ -20,6 +29,14 @@ export function Shimmer({
   const { Gradient } = usePlatform();
   const { colors } = useTheme();
   const ground = glass ? colors.glass : colors.fill;
+  const [moving, setMoving] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setMoving(true), STILL_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
+  const still = { width, height, backgroundColor: ground };
+  if (glass || !moving) return <View style={[styles.bar, still]} />;
   return (
     <ShimmerPlaceholder
       // The library's types ask for a class, but it renders any component.
@@ -27,7 +44,7 @@ export function Shimmer({
       width={width}
       height={height}
       isInteraction={false}
-      shimmerColors={[ground, glass ? ground : colors.surface, ground]}
+      shimmerColors={[ground, colors.surface, ground]}
       style={styles.bar}
     />
   );

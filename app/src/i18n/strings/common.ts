@@ -50,6 +50,7 @@ export const common = defineStrings({
     evidence: {
       previousPeak: 'Previous peak',
       sameSizePeak: 'Same-size peak',
+      thisDeal: 'this deal',
       highestSince: 'Highest since {{month}}',
       comparedSince: 'Compared with deals since {{month}}',
     },
@@ -102,6 +103,7 @@ export const common = defineStrings({
     evidence: {
       previousPeak: '이전 최고',
       sameSizePeak: '같은 면적 최고',
+      thisDeal: '이번 거래',
       highestSince: '{{month}} 이후 최고가',
       comparedSince: '{{month}} 이후 거래와 비교',
     },

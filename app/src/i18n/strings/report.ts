@@ -71,7 +71,7 @@ export const report = defineStrings({
       contract: 'Contract {{date}}',
     },
     corrections: {
-      title: 'Withdrawn record highs',
+      title: 'Record corrections',
       note: 'since the last report',
       more: 'and {{count, grouped}} more',
     },

@@ -32,8 +32,8 @@ export function Corrections({ report }: CorrectionsProps): ReactNode {
           <DealRow
             key={deal.id}
             deal={deal}
-            subtitle={joinFacts(
-              names.fullName(deal.regionCode),
+            subtitle={names.fullName(deal.regionCode)}
+            footnote={joinFacts(
               format.flat(deal),
               t('report.records.contract', {
                 date: format.shortDate(deal.dealDate),

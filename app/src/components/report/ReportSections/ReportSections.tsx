@@ -7,7 +7,7 @@ import { Corrections } from '../Corrections';
 import { TopRecords } from '../TopRecords';
 import { styles } from './styles';
 
-const CARDS_ON_FIRST_SCREEN = 2;
+const CARDS_ON_FIRST_SCREEN = 1;
 
 interface ReportSectionsProps {
   report: Report;
