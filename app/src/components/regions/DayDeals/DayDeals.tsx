@@ -60,7 +60,7 @@ export function DayDeals({
         data: lists[band.sizeBand].items,
       }))}
       stickySectionHeadersEnabled={false}
-      initialNumToRender={5}
+      initialNumToRender={3}
       renderSectionHeader={({ section: { key, dealCount } }) => (
         <SectionTitle
           title={t(`common.bands.${key}`)}

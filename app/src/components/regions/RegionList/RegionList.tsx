@@ -56,7 +56,7 @@ export function RegionList({ provinceCode }: RegionListProps): ReactNode {
       ref={list}
       data={rows}
       keyExtractor={region => region.code}
-      initialNumToRender={12}
+      initialNumToRender={8}
       renderItem={({ item: { code, dealCount, recordCount }, index }) => (
         <CardSlice first={index === 0} last={index === rows.length - 1}>
           <RegionRow
