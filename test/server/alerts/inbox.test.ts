@@ -40,7 +40,9 @@ describe('making alerts', () => {
     const ids = await stage.file({});
     await phone.receive();
     const { pool } = stage.context.db;
-    expect(await createAlerts(pool, ids.map(Number), stage.now())).toBe(0);
+    await expect(
+      createAlerts(pool, ids.map(Number), stage.now()),
+    ).rejects.toThrow('duplicate key');
     expect(await phone.receive()).toEqual([]);
   });
 });

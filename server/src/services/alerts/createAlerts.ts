@@ -19,7 +19,6 @@ const CREATE_ALERTS = `
     select ($3 || lpad(to_hex(nextval('alert_numbers')), 15, '0'))::uuid,
            device_id, deal_id, complex_id, kind, $2
     from wanted
-    on conflict (device_id, deal_id) do nothing
     returning id, device_id, deal_id
   )
   insert into pushes (id, device_id, deal_id, created_at, review_at)
@@ -27,7 +26,7 @@ const CREATE_ALERTS = `
 
 /**
  * Alerts the favorites of newly filed deals, inside the transaction that
- * publishes them. Returns how many alerts it made.
+ * publishes them, which happens once for each deal. Returns how many it made.
  */
 export async function createAlerts(
   connection: Queryable,

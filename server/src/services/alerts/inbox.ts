@@ -6,12 +6,14 @@ import { seeDevice, withDevice } from '../devices/knownDevice.ts';
 
 const PAGE_SIZE = 50;
 
-// One pass over the device's index entries. "materialized" keeps the planner
+// Both read the device's index entries alone. "offset 0" keeps the planner
 // from walking everyone's alerts in the order of their ids instead.
 const PAGE_IDS = `
-  with own as materialized (select id, read from alerts where device_id = $1)
-  select (select count(*) from own where not read) as "unreadCount",
-         array(select id from own where $2::uuid is null or id < $2
+  select (select count(*) from alerts where device_id = $1 and not read)
+           as "unreadCount",
+         array(select id
+               from (select id from alerts where device_id = $1 offset 0) own
+               where $2::uuid is null or id < $2
                order by id desc limit ${PAGE_SIZE + 1}) as ids`;
 
 export async function readInbox(
@@ -20,11 +22,13 @@ export async function readInbox(
   cursor?: string,
 ): Promise<AlertPage> {
   const { pool, models } = context.db;
-  await seeDevice(context, deviceId);
-  const { ids, unreadCount } = await selectOne<{
-    ids: string[];
-    unreadCount: number;
-  }>(pool, PAGE_IDS, [deviceId, cursor]);
+  const [{ ids, unreadCount }] = await Promise.all([
+    selectOne<{ ids: string[]; unreadCount: number }>(pool, PAGE_IDS, [
+      deviceId,
+      cursor,
+    ]),
+    seeDevice(context, deviceId),
+  ]);
   const pageIds = ids.slice(0, PAGE_SIZE);
   const alerts = await models.Alert.findAll({
     where: { id: pageIds },
@@ -54,13 +58,18 @@ export async function markRead(
   deviceId: string,
   alertId?: string,
 ): Promise<void> {
-  await withDevice(context, deviceId, transaction =>
-    context.db.models.Alert.update(
+  const { Alert } = context.db.models;
+  await withDevice(context, deviceId, async transaction => {
+    // The index knows which are unread; an update would visit the year's rows.
+    const unread = await Alert.findAll({
+      attributes: ['id'],
+      where: { deviceId, read: false, ...(alertId && { id: alertId }) },
+      raw: true,
+      transaction,
+    });
+    await Alert.update(
       { read: true },
-      {
-        where: { deviceId, read: false, ...(alertId && { id: alertId }) },
-        transaction,
-      },
-    ),
-  );
+      { where: { id: unread.map(({ id }) => id) }, transaction },
+    );
+  });
 }

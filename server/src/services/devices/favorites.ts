@@ -62,8 +62,11 @@ export async function listFavorites(
   context: Context,
   deviceId: string,
 ): Promise<Favorite[]> {
-  await seeDevice(context, deviceId);
-  return readFavorites(context, { deviceId, complexId: null });
+  const [favorites] = await Promise.all([
+    readFavorites(context, { deviceId, complexId: null }),
+    seeDevice(context, deviceId),
+  ]);
+  return favorites;
 }
 
 /** Adds the favorite, or changes its options. */
