@@ -16,6 +16,8 @@ import { RankBadge } from '../../RankBadge';
 import { Text } from '../../Text';
 import { styles } from './styles';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 interface RecordCardProps {
   deal: EvidencedDeal;
   rank: number;
@@ -26,7 +28,9 @@ export function RecordCard({ deal, rank }: RecordCardProps): ReactNode {
   const format = useFormat();
   const names = useRegionNames();
   const openDeal = useOpenDeal();
-  const date = format.shortDate(deal.dealDate);
+  const contract = t('report.records.contract', {
+    date: format.shortDate(deal.dealDate),
+  }).replace(/ /g, NO_BREAK_SPACE);
   return (
     <Card onPress={() => openDeal(deal)} style={styles.card}>
       <ListRow
@@ -46,9 +50,7 @@ export function RecordCard({ deal, rank }: RecordCardProps): ReactNode {
           pill
         />
       </View>
-      <Text variant="caption">
-        {joinFacts(format.flat(deal), t('report.records.contract', { date }))}
-      </Text>
+      <Text variant="caption">{joinFacts(format.flat(deal), contract)}</Text>
       <Divider bold style={styles.divider} />
       <PeakEvidence deal={deal} />
     </Card>
