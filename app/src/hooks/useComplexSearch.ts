@@ -5,7 +5,6 @@ import {
 } from '@jipkkachi/core';
 import { useEffect, useState } from 'react';
 import { failureKindOf, useSearchQuery } from '../store/queries';
-import { useRefresh } from './useRefresh';
 import type { Resource } from './useResource';
 
 const TYPING_PAUSE_MS = 200;
@@ -28,7 +27,6 @@ export function useComplexSearch(text: string): Search {
 
   const skip = asked.length < MIN_SEARCH_LENGTH;
   const search = useSearchQuery(asked, { skip });
-  const refresh = useRefresh(() => (skip ? undefined : search.refetch()));
 
   const isActive = wanted.length >= MIN_SEARCH_LENGTH;
   const isSearching = isActive && (asked !== wanted || search.isFetching);
@@ -39,7 +37,7 @@ export function useComplexSearch(text: string): Search {
     setData(answer?.currentData);
 
   return {
-    ...refresh,
+    refresh: async () => skip || search.refetch(),
     data,
     savedAt: undefined,
     isLoading: isSearching && !data,

@@ -1,15 +1,22 @@
 import type { FailureKind } from '../services/failures';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
+import { outageForgotten } from '../store/sessionSlice';
 import { refreshEverything } from '../store/sync/refresh';
-import { useRefresh, type Refresh } from './useRefresh';
 
-interface DeviceSync extends Refresh {
+interface DeviceSync {
   failure: FailureKind | undefined;
+  refresh(): Promise<void>;
 }
 
 /** Whether the favorites and the settings are in step with the server. */
 export function useDeviceSync(): DeviceSync {
   const dispatch = useAppDispatch();
   const failure = useAppSelector(state => state.session.syncFailure);
-  return { ...useRefresh(() => dispatch(refreshEverything())), failure };
+  return {
+    failure,
+    refresh() {
+      dispatch(outageForgotten());
+      return dispatch(refreshEverything());
+    },
+  };
 }

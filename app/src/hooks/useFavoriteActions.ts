@@ -1,6 +1,7 @@
 import {
   SIZE_BANDS,
   type ComplexDetail,
+  type Deal,
   type FavoriteOptions,
 } from '@jipkkachi/core';
 import { useTranslation } from 'react-i18next';
@@ -16,6 +17,15 @@ interface FavoriteActions {
   /** Offers an undo. */
   remove(favorite: LocalFavorite): void;
 }
+
+const filingOrder = (deal: Deal): string => `${deal.filedOn} ${deal.dealDate}`;
+
+/** What a new favorite's row shows until the server answers. */
+const lastFiledOnPage = ({ deals, focus }: ComplexDetail): Deal | null =>
+  [focus, ...deals].reduce<Deal | null>((last, deal) => {
+    if (!deal || deal.cancelled) return last;
+    return last && filingOrder(last) >= filingOrder(deal) ? last : deal;
+  }, null);
 
 export function useFavoriteActions(): FavoriteActions {
   const { t } = useTranslation();
@@ -33,8 +43,7 @@ export function useFavoriteActions(): FavoriteActions {
           alertsOn: true,
           sizeBands: [...SIZE_BANDS],
           createdAt: clock().toISOString(),
-          // Until the server answers, the row shows the deal that was open.
-          lastDeal: complex.focus,
+          lastDeal: lastFiledOnPage(complex),
           todayDeals: [],
         }),
       );

@@ -6,8 +6,8 @@ import {
 import { weakMapMemoize } from '@reduxjs/toolkit';
 import { useAppSelector } from '../store/hooks';
 import { queries } from '../store/queries';
+import { REGIONS_REQUEST } from '../store/resources';
 import { usePlatform } from './usePlatform';
-import { REGIONS_REQUEST } from './useRegions';
 
 const selectRegionsQuery = queries.endpoints.fetched.select(REGIONS_REQUEST);
 const sharedNames = weakMapMemoize(regionNames);

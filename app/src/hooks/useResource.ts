@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { isPassing, type FailureKind } from '../services/failures';
 import type { Copy } from '../services/savedCopies';
 import { useAppDispatch } from '../store/hooks';
@@ -13,10 +13,9 @@ import {
   type ResourceName,
   type ResourceRequest,
 } from '../store/resources';
-import { fellBackOnSavedData } from '../store/sessionSlice';
-import { useRefresh, type Refresh } from './useRefresh';
+import { fellBackOnSavedData, outageForgotten } from '../store/sessionSlice';
 
-export interface Resource<T> extends Refresh {
+export interface Resource<T> {
   /** The server's reply, else the saved copy. */
   data: T | undefined;
   /** When `data` came from the server. */
@@ -24,6 +23,7 @@ export interface Resource<T> extends Refresh {
   /** There is nothing to show yet. */
   isLoading: boolean;
   failure: FailureKind | undefined;
+  refresh(): Promise<unknown>;
 }
 
 /** Asks the server and the phone's saved copies at once; the server wins. */
@@ -33,12 +33,19 @@ export function useResource<Name extends ResourceName>(
   const dispatch = useAppDispatch();
   const fetched = useFetchedQuery(request);
   const saved = useSavedQuery(request, { skip: Boolean(fetched.currentData) });
-  const refresh = useRefresh(fetched.refetch);
+  const [isRefreshing, setRefreshing] = useState(false);
+
+  async function refresh(): Promise<void> {
+    dispatch(outageForgotten());
+    setRefreshing(true);
+    await fetched.refetch();
+    setRefreshing(false);
+  }
 
   // Undefined while the disk is being read, null if it has nothing.
   const copy = (fetched.currentData ?? saved.currentData) as
     Copy<DataOf<Name>> | null | undefined;
-  const isRetryingFromNothing = !copy && refresh.isRefreshing;
+  const isRetryingFromNothing = !copy && isRefreshing;
   const failure =
     copy === undefined || isRetryingFromNothing
       ? undefined
@@ -52,7 +59,7 @@ export function useResource<Name extends ResourceName>(
   }, [dispatch, hasFallenBack, fetched.requestId]);
 
   return {
-    ...refresh,
+    refresh,
     data: copy?.data,
     savedAt: copy?.savedAt,
     isLoading: !copy && !failure,

@@ -4,7 +4,18 @@ import { usePlatform } from '../hooks/usePlatform';
 import { countOpens } from './countOpens';
 import { NoticeToasts } from './NoticeToasts';
 import { openStore, type AppStore } from './openStore';
+import { queries } from './queries';
+import { REGIONS_REQUEST } from './resources';
 import { keepInSync } from './sync/keepInSync';
+
+const AFTER_FIRST_PAINT_MS = 500;
+
+/** So that the Regions tab opens on its saved list, not on a shimmer. */
+function preloadRegions({ dispatch }: AppStore): () => void {
+  const read = queries.endpoints.saved.initiate(REGIONS_REQUEST);
+  const timer = setTimeout(() => dispatch(read), AFTER_FIRST_PAINT_MS);
+  return () => clearTimeout(timer);
+}
 
 interface DataProviderProps {
   children: ReactNode;
@@ -24,6 +35,7 @@ export function DataProvider({ children }: DataProviderProps): ReactNode {
     () => store && countOpens(store, platform.clock),
     [store, platform],
   );
+  useEffect(() => store && preloadRegions(store), [store]);
 
   // The error boundary above offers the retry.
   if (storageError) throw storageError;

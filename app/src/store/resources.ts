@@ -97,6 +97,8 @@ export const keyOf = <Name extends ResourceName>({
 }: ResourceRequest<Name>): string =>
   keyFrom(name, ...RESOURCES[name].keyParts(arg));
 
+export const REGIONS_REQUEST = { name: 'regions', arg: null } as const;
+
 /** The page that a favorite's row opens. */
 export const pageOfFavorite = ({
   complexId,

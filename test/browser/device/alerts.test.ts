@@ -96,7 +96,7 @@ test('a summary opens the inbox, and the morning push its report', async () => {
 
   await openPush(app.page, { kind: 'morning', regionCode: '11440' });
   await app.seesNo('No alerts yet');
-  await app.sees(/^Mapo-gu$/);
+  await app.sees(/^Mapo-gu, Seoul$/);
   await app.sees('12억 6,000만');
 });
 
@@ -140,7 +140,7 @@ test('the inbox goes by day, marks cancelled deals, and counts what is unread', 
   await app.foreground();
   await app.tap('Alerts, 2 unread');
 
-  await app.button(/New deal.*11억 8,000만.*Unread.*05:04/).waitFor();
+  await app.button(/Unread.*11억 8,000만.*05:04/).waitFor();
   await app.button(/Cancelled.*13억/).waitFor();
   expect(await app.page.getByRole('heading').allInnerTexts()).toEqual([
     'Alerts',
@@ -176,7 +176,7 @@ test('the inbox pages through to its oldest alert', async () => {
   await app.foreground();
   await app.tap('Alerts, 71 unread');
 
-  await app.button('New deal').first().hover();
+  await app.button(NAME).first().hover();
   await expect
     .poll(async () => {
       await app.page.mouse.wheel(0, 3000);

@@ -76,6 +76,16 @@ test('acceptance 9: a favorite removed offline leaves the server on reconnect', 
   await rows(FAVORITES).toEqual([]);
 });
 
+test('a short swipe neither removes the favorite nor opens it', async () => {
+  const { app, follow, swipeAway } = await openScene();
+  await follow();
+  await swipeAway(25);
+  await app.button(new RegExp(`^${NAME}`)).click();
+  await app.sees('This deal');
+  await app.tap('Back');
+  await app.sees('1/50');
+});
+
 test('the switch and the sizes are saved, and an undo brings both back', async () => {
   const { app, follow, rows, toggle } = await openScene();
   const options = () => rows('select alerts_on, size_bands from favorites');

@@ -18,6 +18,7 @@ export const favorites = defineStrings({
     noDeal: 'No deals in these sizes yet',
     versusPeak: 'vs. peak',
     allSizes: 'All sizes',
+    allBut: 'All but {{band}}',
     options: 'Options for {{name}}: {{sizes}}',
     sizes: {
       title: 'Sizes to follow',
@@ -37,7 +38,7 @@ export const favorites = defineStrings({
     undo: '되돌리기',
     full: '관심단지가 가득 찼어요 ({{max}})',
     alertsFor: '{{name}} 알림',
-    alertsOff: '알림이 꺼져 있어요 — 시스템 설정에서 켜 주세요',
+    alertsOff: '알림이 꺼져 있어요 — 설정에서 켜 주세요',
     empty: {
       title: '단지에서 ♥를 누르면 알림을 보내드려요',
       message: '가입 없이 새 거래와 신고가 소식을 받아 보세요.',
@@ -46,6 +47,7 @@ export const favorites = defineStrings({
     noDeal: '이 면적은 아직 거래가 없어요',
     versusPeak: '최고가 대비',
     allSizes: '모든 면적',
+    allBut: '{{band}} 제외',
     options: '{{name}} 설정: {{sizes}}',
     sizes: {
       title: '알림 받을 면적',

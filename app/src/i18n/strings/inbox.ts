@@ -8,8 +8,8 @@ export const inbox = defineStrings({
     read: 'Read',
     unread: 'Unread',
     yesterday: 'Yesterday',
-    newDeal: 'New deal',
-    olderFailed: "Couldn't load older alerts",
+    older: 'Show older alerts',
+    olderFailed: "Couldn't load older alerts. Try again",
     empty: {
       title: 'No alerts yet',
       message: 'New deals and record highs in your favorites will gather here.',
@@ -22,8 +22,8 @@ export const inbox = defineStrings({
     read: '읽음',
     unread: '읽지 않음',
     yesterday: '어제',
-    newDeal: '새 거래',
-    olderFailed: '이전 알림을 불러오지 못했어요',
+    older: '이전 알림 보기',
+    olderFailed: '불러오지 못했어요. 다시 시도',
     empty: {
       title: '아직 받은 알림이 없어요',
       message: '관심단지의 새 거래와 신고가 소식이 여기에 모여요.',

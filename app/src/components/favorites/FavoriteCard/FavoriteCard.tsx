@@ -1,6 +1,7 @@
-import { formatPrice, SIZE_BANDS } from '@jipkkachi/core';
+import { formatPrice, SIZE_BANDS, type SizeBand } from '@jipkkachi/core';
 import { useNavigation } from '@react-navigation/native';
-import { memo, type ReactNode } from 'react';
+import type { TFunction } from 'i18next';
+import { memo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFavoriteActions } from '../../../hooks/useFavoriteActions';
@@ -19,6 +20,14 @@ import { Touchable } from '../../Touchable';
 import { SwipeToRemove } from '../SwipeToRemove';
 import { useStyles } from './styles';
 
+function nameOfBands(bands: SizeBand[], t: TFunction): string {
+  const [left, ...alsoLeft] = SIZE_BANDS.filter(band => !bands.includes(band));
+  if (!left) return t('favorites.allSizes');
+  return alsoLeft.length === 0
+    ? t('favorites.allBut', { band: t(`common.bands.${left}`) })
+    : bands.map(band => t(`common.bands.${band}`)).join(', ');
+}
+
 interface FavoriteCardProps {
   favorite: LocalFavorite;
   onOpenOptions(complexId: string): void;
@@ -35,15 +44,16 @@ export const FavoriteCard = memo(function FavoriteCard({
   const navigation = useNavigation();
   const { change, remove } = useFavoriteActions();
   const { complexName: name, lastDeal: deal, sizeBands } = favorite;
-  const sizes =
-    sizeBands.length === SIZE_BANDS.length
-      ? t('favorites.allSizes')
-      : sizeBands.map(band => t(`common.bands.${band}`)).join(', ');
+  const [isSettling, setSettling] = useState(false);
+  const sizes = nameOfBands(sizeBands, t);
 
   return (
-    <SwipeToRemove onRemove={() => remove(favorite)}>
+    <SwipeToRemove
+      onSettlingChange={setSettling}
+      onRemove={() => remove(favorite)}>
       <Card style={styles.card}>
         <Touchable
+          disabled={isSettling}
           accessibilityActions={[
             { name: 'remove', label: t('favorites.remove') },
           ]}
@@ -79,6 +89,7 @@ export const FavoriteCard = memo(function FavoriteCard({
         </Touchable>
         <View style={styles.switch}>
           <Switch
+            disabled={isSettling}
             label={t('favorites.alertsFor', { name })}
             value={favorite.alertsOn}
             onChange={alertsOn => change(favorite, { alertsOn })}
@@ -92,6 +103,7 @@ export const FavoriteCard = memo(function FavoriteCard({
             )}
           </Text>
           <Touchable
+            disabled={isSettling}
             aria-label={t('favorites.options', { name, sizes })}
             onPress={() => onOpenOptions(favorite.complexId)}
             style={styles.options}>

@@ -8,11 +8,14 @@ import { ACTION_WIDTH, useStyles } from './styles';
 
 interface SwipeToRemoveProps {
   onRemove(): void;
+  /** True from letting go, which must not count as a press, until rest. */
+  onSettlingChange(isSettling: boolean): void;
   children: ReactNode;
 }
 
 export function SwipeToRemove({
   onRemove,
+  onSettlingChange,
   children,
 }: SwipeToRemoveProps): ReactNode {
   const styles = useStyles();
@@ -22,6 +25,9 @@ export function SwipeToRemove({
       ref={swipeable}
       containerStyle={styles.container}
       rightThreshold={ACTION_WIDTH}
+      onSwipeableWillOpen={() => onSettlingChange(true)}
+      onSwipeableWillClose={() => onSettlingChange(true)}
+      onSwipeableClose={() => onSettlingChange(false)}
       onSwipeableOpen={() => {
         // The row stays if the removal is turned down.
         swipeable.current?.close();

@@ -1,20 +1,19 @@
 import { addDays, type Day } from '@jipkkachi/core';
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { SectionList, View } from 'react-native';
+import { SectionList } from 'react-native';
 import { useFormat } from '../../../hooks/useFormat';
 import type { Inbox } from '../../../hooks/useInbox';
 import { useOpenDeal } from '../../../hooks/useOpenDeal';
 import { useToday } from '../../../hooks/useToday';
 import { alertsByDay } from '../../../utils/alertsByDay';
-import { Banner } from '../../Banner';
 import { CardSlice } from '../../CardSlice';
-import { LoadingState } from '../../LoadingState';
-import { SavedStamp } from '../../SavedStamp';
+import { EmptyState } from '../../EmptyState';
+import { MoreRow } from '../../MoreRow';
+import { ResourceStatus } from '../../ResourceStatus';
 import { useScrollProps } from '../../Screen';
 import { Text } from '../../Text';
 import { AlertRow } from '../AlertRow';
-import { NoAlerts } from '../NoAlerts';
 import { styles } from './styles';
 
 interface AlertListProps {
@@ -27,8 +26,7 @@ export function AlertList({ inbox }: AlertListProps): ReactNode {
   const today = useToday();
   const openDeal = useOpenDeal();
   const { alerts, firstPage } = inbox;
-  const { failure, refresh, savedAt } = firstPage;
-  const scrollProps = useScrollProps(refresh);
+  const scrollProps = useScrollProps(firstPage.refresh);
   const days = useMemo(() => alertsByDay(alerts.items), [alerts.items]);
 
   function nameOf(day: Day): string {
@@ -63,25 +61,25 @@ export function AlertList({ inbox }: AlertListProps): ReactNode {
           />
         </CardSlice>
       )}
-      ListHeaderComponent={
-        failure && savedAt ? (
-          <SavedStamp savedAt={savedAt} onRetry={refresh} />
-        ) : undefined
+      ListHeaderComponent={<ResourceStatus resource={firstPage} />}
+      ListHeaderComponentStyle={!firstPage.data && styles.wholePage}
+      ListEmptyComponent={
+        firstPage.data && (
+          <EmptyState
+            icon="bell-outline"
+            title={t('inbox.empty.title')}
+            message={t('inbox.empty.message')}
+          />
+        )
       }
-      ListEmptyComponent={<NoAlerts firstPage={firstPage} />}
       ListFooterComponent={
-        <View style={styles.apart}>
-          {alerts.isLoadingMore && <LoadingState cards={1} />}
-          {alerts.failure && (
-            <Banner
-              icon="cloud-off-outline"
-              tone="neutral"
-              title={t('inbox.olderFailed')}
-              actionIcon="refresh"
-              onPress={alerts.loadMore}
-            />
-          )}
-        </View>
+        alerts.hasMore ? (
+          <MoreRow
+            label={t(alerts.failure ? 'inbox.olderFailed' : 'inbox.older')}
+            busy={alerts.isLoadingMore}
+            onPress={alerts.loadMore}
+          />
+        ) : undefined
       }
     />
   );

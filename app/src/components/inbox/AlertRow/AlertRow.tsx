@@ -6,7 +6,6 @@ import { useFormat } from '../../../hooks/useFormat';
 import { DealTags } from '../../DealTags';
 import { IconDisc } from '../../IconDisc';
 import { PeakChangeLabel } from '../../PeakChangeLabel';
-import { Tag } from '../../Tag';
 import { Text } from '../../Text';
 import { Touchable } from '../../Touchable';
 import { useStyles } from './styles';
@@ -36,40 +35,39 @@ export function AlertRow({ alert, onPress }: AlertRowProps): ReactNode {
       <IconDisc {...DISCS[kind]} />
       <View style={styles.words}>
         <View style={styles.line}>
-          <Text variant={read ? 'body' : 'strong'} style={styles.name}>
-            {deal.complexName}
-          </Text>
-          {kind === 'newDeal' && (
-            <Tag label={t('inbox.newDeal')} tone="accent" />
-          )}
-          <DealTags deal={deal} />
+          <View style={styles.wrapping}>
+            <Text variant={read ? 'body' : 'strong'} style={styles.name}>
+              {deal.complexName}
+            </Text>
+            <DealTags deal={deal} />
+          </View>
+          <View
+            role="img"
+            aria-label={t(read ? 'inbox.read' : 'inbox.unread')}
+            style={[styles.dot, !read && styles.unread]}
+          />
         </View>
         <View style={styles.line}>
-          <Text
-            variant="label"
-            color={deal.cancelled ? 'muted' : 'ink'}
-            struck={deal.cancelled}>
-            {formatPrice(deal.priceManwon)}
+          <View style={styles.wrapping}>
+            <Text
+              variant="label"
+              color={deal.cancelled ? 'muted' : 'ink'}
+              struck={deal.cancelled}>
+              {formatPrice(deal.priceManwon)}
+            </Text>
+            {!deal.cancelled && (
+              <PeakChangeLabel
+                priceManwon={deal.priceManwon}
+                peakManwon={deal.prevPeakManwon}
+              />
+            )}
+          </View>
+          <Text variant="small" color="muted" maxFontSizeMultiplier={1.3}>
+            {kstTime(alert.createdAt)}
           </Text>
-          {!deal.cancelled && (
-            <PeakChangeLabel
-              priceManwon={deal.priceManwon}
-              peakManwon={deal.prevPeakManwon}
-            />
-          )}
         </View>
-        <Text variant="caption" color="muted">
+        <Text variant="small" color="muted">
           {format.flat(deal)}
-        </Text>
-      </View>
-      <View style={styles.status}>
-        <View
-          role="img"
-          aria-label={t(read ? 'inbox.read' : 'inbox.unread')}
-          style={[styles.dot, !read && styles.unread]}
-        />
-        <Text variant="small" color="muted" maxFontSizeMultiplier={1.3}>
-          {kstTime(alert.createdAt)}
         </Text>
       </View>
     </Touchable>

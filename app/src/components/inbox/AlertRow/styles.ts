@@ -6,8 +6,10 @@ export const useStyles = makeStyles(({ colors }) => ({
     alignItems: 'center',
     paddingVertical: space.md,
   },
-  words: { flex: 1, gap: 2, marginLeft: space.md, marginRight: space.sm },
-  line: {
+  words: { flex: 1, gap: 2, marginLeft: space.md },
+  line: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  wrapping: {
+    flex: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
@@ -15,7 +17,6 @@ export const useStyles = makeStyles(({ colors }) => ({
     rowGap: 2,
   },
   name: { flexShrink: 1 },
-  status: { alignItems: 'flex-end', gap: space.xs },
   dot: { width: 8, height: 8, borderRadius: radius.pill },
   unread: { backgroundColor: colors.up },
 }));

@@ -1,1 +1,0 @@
-export { NoAlerts } from './NoAlerts';
