@@ -89,14 +89,17 @@ test('a push with only a complex and an alert opens its deal from a cold start',
 });
 
 test('a summary opens the inbox, and the morning push its report', async () => {
-  const { app, file } = await openScene();
+  const { app, file, rows } = await openScene();
   await file(sale(126_000));
   await openPush(app.page, { kind: 'summary' });
   await app.sees('No alerts yet');
 
   await openPush(app.page, { kind: 'morning', regionCode: '11440' });
   await app.seesNo('No alerts yet');
-  await app.sees(/^Mapo-gu, Seoul$/);
+  await app.sees(/^Mapo-gu, Seoul/);
+  await rows('select report_region_code from devices').toEqual([
+    { report_region_code: '11440' },
+  ]);
   await app.sees('12억 6,000만');
 });
 

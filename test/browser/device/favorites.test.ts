@@ -98,7 +98,7 @@ test('the switch and the sizes are saved, and an undo brings both back', async (
   await app.page.getByRole('checkbox', { name: '85–135㎡' }).click();
   await options().toEqual(chosen);
 
-  await app.tap('Remove from favorites');
+  await app.tap(/^Remove$/);
   await options().toEqual([]);
   await app.tap('Undo');
   await options().toEqual(chosen);

@@ -17,7 +17,7 @@ export const inbox = defineStrings({
   },
   ko: {
     title: '알림',
-    withUnread: '알림, 읽지 않음 {{count}}건',
+    withUnread: '알림, 읽지 않음 {{count}}',
     markAllRead: '모두 읽음',
     read: '읽음',
     unread: '읽지 않음',

@@ -6,6 +6,7 @@ export const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     columnGap: space.sm,
+    rowGap: 2,
     marginTop: space.sm,
   },
 });

@@ -26,7 +26,7 @@ export function FavoriteOptionsSheet({
       <BandChoices favorite={favorite} />
       <Button
         kind="secondary"
-        label={t('favorites.remove')}
+        label={t('favorites.removeBriefly')}
         onPress={() => {
           onClose();
           remove(favorite);

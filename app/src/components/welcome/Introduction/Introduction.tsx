@@ -1,6 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import {
+  Image,
+  ScrollView,
+  View,
+  type ImageSourcePropType,
+} from 'react-native';
+import icon from '../../../../assets/icon.png';
 import { GradientHeader } from '../../GradientHeader';
 import { IconDisc } from '../../IconDisc';
 import { ListRow } from '../../ListRow';
@@ -24,6 +30,11 @@ export function Introduction(): ReactNode {
       contentContainerStyle={styles.content}>
       <GradientHeader>
         <View style={styles.hero}>
+          <Image
+            aria-hidden
+            source={icon as ImageSourcePropType}
+            style={styles.icon}
+          />
           <Text role="heading" variant="display">
             {t('welcome.name')}
           </Text>
