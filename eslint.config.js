@@ -55,7 +55,12 @@ export default defineConfig(
     rules: {
       'no-restricted-globals': [
         'error',
-        { name: 'structuredClone', message: MISSING_IN_HERMES },
+        ...[
+          'structuredClone',
+          'TextDecoder',
+          'FinalizationRegistry',
+          'Iterator',
+        ].map(name => ({ name, message: MISSING_IN_HERMES })),
       ],
       'no-restricted-properties': [
         'error',
@@ -66,6 +71,10 @@ export default defineConfig(
           'ListFormat',
           'PluralRules',
           'Segmenter',
+          'Locale',
+          'DisplayNames',
+          'fromAsync',
+          'throwIfAborted',
         ].map(property => ({ property, message: MISSING_IN_HERMES })),
       ],
     },

@@ -7,6 +7,7 @@ import {
   untilAborted,
 } from './commands/runCommand.ts';
 import { migrate } from './db/migrate.ts';
+import { secondsSince } from './log.ts';
 import { FIRST_FEED_MONTH } from './services/deals/monthReads.ts';
 
 function parseDay(text: string): Day {
@@ -36,10 +37,7 @@ program
   .action(() =>
     runCommand('migrate', async ({ db, log }) => {
       const applied = await migrate(db);
-      log.info(
-        { applied, seconds: Number(process.uptime().toFixed(1)) },
-        'migrate finished',
-      );
+      log.info({ applied, seconds: secondsSince(0) }, 'migrate finished');
     }),
   );
 

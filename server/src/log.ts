@@ -8,6 +8,10 @@ export function messageOf(error: unknown): string {
   return error instanceof Error ? error.message || error.name : String(error);
 }
 
+/** For a run's closing line; takes a reading of `performance.now()`. */
+export const secondsSince = (start: number): number =>
+  Math.round((performance.now() - start) / 100) / 10;
+
 const UUID = /[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}/gi;
 const IPV4 = /\b\d{1,3}(\.\d{1,3}){3}\b/g;
 const IPV6 = /(?<=[\s"[])([\da-f]{0,4}:){2,8}[\da-f]*/gi;

@@ -1,4 +1,5 @@
 import type { Context } from '../context.ts';
+import { secondsSince } from '../log.ts';
 import { importFiles } from '../services/facts/importFiles.ts';
 import { withProgress } from './progress.ts';
 
@@ -8,7 +9,7 @@ export async function runImport(
 ): Promise<void> {
   const startedAt = performance.now();
   const { imported, failed } = await importFiles(db, files, withProgress);
-  const seconds = Math.round((performance.now() - startedAt) / 100) / 10;
+  const seconds = secondsSince(startedAt);
   log[failed.length > 0 ? 'error' : 'info'](
     { imported, failed, seconds },
     'import finished',

@@ -1,11 +1,10 @@
-import type { Day, Device } from '@jipkkachi/core';
+import type { Device } from '@jipkkachi/core';
 import { DataTypes, type Sequelize } from 'sequelize';
 import type { Table } from './table.ts';
 
 export interface DeviceRow extends Omit<Device, 'createdAt' | 'lastSeenAt'> {
   createdAt: Date;
   lastSeenAt: Date;
-  morningOn: Day;
 }
 
 export const defineDevice = (
@@ -24,5 +23,4 @@ export const defineDevice = (
     morningReport: DataTypes.BOOLEAN,
     language: DataTypes.TEXT,
     reportRegionCode: DataTypes.TEXT,
-    morningOn: DataTypes.DATEONLY,
   });

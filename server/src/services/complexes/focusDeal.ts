@@ -8,11 +8,11 @@ import { selectOne, selectRows, type Queryable } from '../../db/sql.ts';
 import {
   EVIDENCED_DEAL_COLUMNS,
   EVIDENCED_DEAL_TABLES,
+  LAST_FILED_FIRST,
 } from '../deals/dealColumns.ts';
 import { filterValues, IN_FILTER } from './dealFilter.ts';
 
-const LAST_FILED = `order by d.filed_on desc, d.deal_date desc,
-  d.price_manwon desc, d.id desc limit 1`;
+const LAST_FILED = `${LAST_FILED_FIRST} limit 1`;
 
 /** The band of the tapped deal, else of the last filed live one, else any. */
 export async function findOpeningBand(

@@ -42,6 +42,9 @@ export const EVIDENCED_DEAL_COLUMNS = `${DEAL_COLUMNS},
     then ${earlierPeak('floor(e.area_m2) = floor(d.area_m2)')}
   end as "sameSizePeak"`;
 
+export const LAST_FILED_FIRST = `order by d.filed_on desc, d.deal_date desc,
+  d.price_manwon desc, d.id desc`;
+
 /** What the codes of a region's districts start with, for `starts_with`. */
 export function districtPrefix(regionCode: string): string {
   if (regionCode === NATIONWIDE) return '';

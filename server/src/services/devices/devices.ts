@@ -4,6 +4,7 @@ import {
   type DeviceChanges,
   type Registration,
 } from '@jipkkachi/core';
+import type { Transaction } from 'sequelize';
 import type { Context } from '../../context.ts';
 import type { DeviceRow } from '../../db/models/Device.ts';
 import { Refusal } from '../../refusal.ts';
@@ -11,11 +12,24 @@ import { owedMorningPush } from '../alerts/morningPushes.ts';
 import { morningPushDay, quietUntil } from '../alerts/pushTimes.ts';
 import { withDevice } from './knownDevice.ts';
 
-const toDevice = ({ morningOn, ...row }: DeviceRow): Device => ({
+const toDevice = (row: DeviceRow): Device => ({
   ...row,
   createdAt: row.createdAt.toISOString(),
   lastSeenAt: row.lastSeenAt.toISOString(),
 });
+
+/** Someone who arrives at noon is reading the report already. */
+async function passOverPublishedReport(
+  { db, clock }: Context,
+  id: string,
+  transaction?: Transaction,
+): Promise<void> {
+  await db.sequelize.query(
+    `update devices v set morning_on = $2
+     where v.id = $1 and ${owedMorningPush('$2')}`,
+    { transaction, bind: [id, morningPushDay(clock())] },
+  );
+}
 
 export async function changeDevice(
   context: Context,
@@ -40,16 +54,11 @@ export async function changeDevice(
         { transaction, bind: [id, now] },
       );
     }
-    // Someone who picks a region at noon is reading its report already.
     if (
       changed('reportRegionCode', 'morningReport') &&
       !quietUntil(device, now)
     ) {
-      await sequelize.query(
-        `update devices v set morning_on = $2
-         where v.id = $1 and ${owedMorningPush('$2')}`,
-        { transaction, bind: [id, morningPushDay(now)] },
-      );
+      await passOverPublishedReport(context, id, transaction);
     }
     return toDevice(device.get());
   });
@@ -68,10 +77,9 @@ export async function registerDevice(
       pushToken,
       createdAt: now,
       lastSeenAt: now,
-      // Its first morning push is the first whose time has not passed.
-      morningOn: morningPushDay(now) ?? undefined,
     },
   });
+  if (isNew) await passOverPublishedReport(context, id);
   const device = isNew
     ? toDevice(row.get())
     : await changeDevice(context, id, pushToken ? { pushToken } : {});

@@ -10,23 +10,19 @@ import { QueryTypes, type Transaction } from 'sequelize';
 import type { Context } from '../../context.ts';
 import type { FavoriteKey } from '../../db/models/Favorite.ts';
 import { Refusal } from '../../refusal.ts';
-import { DEAL_COLUMNS } from '../deals/dealColumns.ts';
+import { DEAL_COLUMNS, LAST_FILED_FIRST } from '../deals/dealColumns.ts';
 import { seeDevice, withDevice } from './knownDevice.ts';
 
 // Band by band, so that each look-up is one end of an index range however
 // many deals the complex has.
-const dealsInBands = (filter: string, limit: number | 'all'): string => {
-  const lastFiledFirst = `order by d.filed_on desc, d.deal_date desc,
-    d.price_manwon desc, d.id desc limit ${limit}`;
-  return `
-    select ${DEAL_COLUMNS}
-    from unnest(f.size_bands::size_band[]) band cross join lateral (
-      select * from deals d
-      where d.complex_id = f.complex_id and d.size_band = band
-        and not d.cancelled and ${filter}
-      ${lastFiledFirst}) d
-    ${lastFiledFirst}`;
-};
+const dealsInBands = (filter: string, limit: number | 'all'): string => `
+  select ${DEAL_COLUMNS}
+  from unnest(f.size_bands::size_band[]) band cross join lateral (
+    select * from deals d
+    where d.complex_id = f.complex_id and d.size_band = band
+      and not d.cancelled and ${filter}
+    ${LAST_FILED_FIRST} limit ${limit}) d
+  ${LAST_FILED_FIRST} limit ${limit}`;
 
 const FAVORITES = `
   select f.device_id as "deviceId", f.complex_id as "complexId",

@@ -1,4 +1,4 @@
-import type { Logger } from '../../log.ts';
+import { secondsSince, type Logger } from '../../log.ts';
 import type { Transition } from '../deals/applyDifferences.ts';
 import type { FeedError } from '../feed/feedError.ts';
 import type { MonthRead } from '../feed/readMonth.ts';
@@ -47,7 +47,7 @@ export class RunSummary {
       skippedRows,
       deals,
       alerts,
-      seconds: Math.round((performance.now() - this.began) / 100) / 10,
+      seconds: secondsSince(this.began),
       peakMemoryMb: Math.round(process.resourceUsage().maxRSS / 1024),
       failedDistricts: [...this.failedDistricts].sort(),
     };

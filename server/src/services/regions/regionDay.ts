@@ -20,7 +20,12 @@ import {
 } from '../deals/dealColumns.ts';
 import { findDealPage } from '../deals/dealPage.ts';
 import { loadStatus } from '../loads/loadStatus.ts';
-import { DAY_COUNTS, filedOn, sumCounts, type DayCounts } from './dayDeals.ts';
+import {
+  DAY_COUNTS,
+  filedOn,
+  sumCounts,
+  type DayCounts,
+} from '../deals/dayDeals.ts';
 
 const RANKING_SIZE = 10;
 

@@ -3,7 +3,12 @@ import type { Context } from '../../context.ts';
 import { selectOne, selectRows } from '../../db/sql.ts';
 import { districtPrefix } from '../deals/dealColumns.ts';
 import { loadStatus } from '../loads/loadStatus.ts';
-import { DAY_COUNTS, filedOn, sumCounts, type DayCounts } from './dayDeals.ts';
+import {
+  DAY_COUNTS,
+  filedOn,
+  sumCounts,
+  type DayCounts,
+} from '../deals/dayDeals.ts';
 
 export async function findRegionList(context: Context): Promise<RegionList> {
   const { db, clock } = context;

@@ -6,6 +6,7 @@ import {
 } from '@jipkkachi/core';
 import type { Database } from '../../db/database.ts';
 import { selectRows, type Queryable } from '../../db/sql.ts';
+import { sumCounts } from '../deals/dayDeals.ts';
 import { findLoads } from '../loads/loadLedger.ts';
 import { isPartial } from '../loads/loadStatus.ts';
 import {
@@ -57,12 +58,9 @@ export const findReport = (
     if (!published) return undefined;
 
     const bySigungu = await findDistrictTable(db, published);
-    const total = (field: 'dealCount' | 'recordCount'): number =>
-      bySigungu.reduce((sum, row) => sum + row[field], 0);
     return {
       ...published,
-      dealCount: total('dealCount'),
-      recordCount: total('recordCount'),
+      ...sumCounts(bySigungu),
       provisional: isProvisional(published.temperatureInputs),
       partial: isPartial(await findLoads(db, published.date), regionCode),
       topRecords: await findTopRecords(db, published),

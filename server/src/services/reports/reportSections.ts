@@ -7,17 +7,17 @@ import {
   EVIDENCED_DEAL_COLUMNS,
   EVIDENCED_DEAL_TABLES,
 } from '../deals/dealColumns.ts';
+import { filedOn } from '../deals/dayDeals.ts';
 
 type ReportKey = Pick<Report, 'date' | 'regionCode'>;
 
 const MAX_TOP_RECORDS = 10;
 const MAX_CORRECTIONS = 10;
 
-const OF_THE_DAY = `d.is_news and d.filed_on = $1
-  and starts_with(d.region_code, $2) and not d.cancelled`;
-const valuesOf = ({ date, regionCode }: ReportKey): [Day, string] => [
-  date,
+const OF_THE_DAY = filedOn('$2');
+const valuesOf = ({ date, regionCode }: ReportKey): [string, Day] => [
   districtPrefix(regionCode),
+  date,
 ];
 
 // Ends in the deal's key, not its id, which depends on the order of loading.
