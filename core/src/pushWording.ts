@@ -1,7 +1,7 @@
-import { formatArea, formatFloor } from './areas.ts';
+import { formatArea, formatFloor, sizeOf } from './areas.ts';
 import type { Alert, PushMessage } from './contracts/alerts.ts';
 import type { HistoryDepth, Language } from './contracts/common.ts';
-import type { Deal } from './contracts/deals.ts';
+import type { EvidencedDeal } from './contracts/deals.ts';
 import type { Report } from './contracts/reports.ts';
 import { formatDay } from './kst.ts';
 import {
@@ -13,11 +13,9 @@ import {
 import { regionNames } from './regions.ts';
 import { isProvisional } from './temperature.ts';
 
-export type PushedDeal = Deal & HistoryDepth;
-
 export interface PushedAlert {
   kind: Alert['kind'];
-  deal: PushedDeal;
+  deal: EvidencedDeal;
 }
 
 export type MorningNews = HistoryDepth &
@@ -43,8 +41,11 @@ const ko = {
   record: '신고가',
   newDeal: '새 거래',
   direct: '직거래',
-  fromPeak: (change: string) => `전고점 대비 ${change}`,
-  atPeak: '전고점과 같은 가격',
+  peak: '전고점',
+  peakOfSize: (size: number) => `${size}㎡ 전고점`,
+  peakOfOwnSize: '같은 면적 전고점',
+  fromPeak: (peak: string, change: string) => `${peak} 대비 ${change}`,
+  atPeak: (peak: string) => `${peak}과 같은 가격`,
   since: (month: string) => `${month} 이후 기준`,
   signed: (day: string) => `${day} 계약`,
   moreDeals: (count: number) => `관심 단지 거래 ${formatCount(count)}건 더`,
@@ -64,8 +65,11 @@ const en: typeof ko = {
   record: 'Record high',
   newDeal: 'New deal',
   direct: 'Direct deal',
-  fromPeak: change => `${change} from the previous peak`,
-  atPeak: 'Level with the previous peak',
+  peak: 'the previous peak',
+  peakOfSize: size => `the previous peak, a ${size}㎡ flat`,
+  peakOfOwnSize: "this size's peak",
+  fromPeak: (peak, change) => `${change} from ${peak}`,
+  atPeak: peak => `Level with ${peak}`,
   since: month => `data since ${month}`,
   signed: day => `Signed ${day}`,
   moreDeals: count => `${counted(count, 'more deal')} in your favorites`,
@@ -106,14 +110,24 @@ const depthNote = (
 const headline = ({ kind, deal }: PushedAlert, language: Language): string =>
   `${WORDS[language][kind]} ${formatPrice(deal.priceManwon)} · ${shortened(deal.complexName)}`;
 
-function peakLine(deal: PushedDeal, language: Language): string {
-  if (deal.prevPeakManwon === null) return '';
-  const { atPeak, fromPeak } = WORDS[language];
-  const change = peakChange(deal.priceManwon, deal.prevPeakManwon);
-  return (
-    (change.direction === 'flat' ? atPeak : fromPeak(formatChange(change))) +
-    depthNote(deal, language)
-  );
+/** A small flat far below a larger one's peak must not read as a crash. */
+function peakLines(deal: EvidencedDeal, language: Language): string[] {
+  const { priceManwon, prevPeakManwon, prevPeak, sameSizePeak } = deal;
+  if (prevPeakManwon === null) return [];
+  const words = WORDS[language];
+  function against(peak: string, peakManwon: number): string {
+    const change = peakChange(priceManwon, peakManwon);
+    return change.direction === 'flat'
+      ? words.atPeak(peak)
+      : words.fromPeak(peak, formatChange(change));
+  }
+  const peakSize = sizeOf((prevPeak ?? deal).areaM2);
+  const peak =
+    peakSize === sizeOf(deal.areaM2) ? words.peak : words.peakOfSize(peakSize);
+  return [
+    against(peak, prevPeakManwon) + depthNote(deal, language),
+    sameSizePeak ? against(words.peakOfOwnSize, sameSizePeak.priceManwon) : '',
+  ];
 }
 
 export function wordAlertPush(
@@ -133,7 +147,7 @@ export function wordAlertPush(
   );
   return {
     title: headline(alert, language),
-    body: joined('\n', peakLine(deal, language), particulars),
+    body: joined('\n', ...peakLines(deal, language), particulars),
   };
 }
 

@@ -9,7 +9,7 @@ import {
   type Device,
   type MorningNews,
   type PushedAlert,
-  type PushedDeal,
+  type EvidencedDeal,
   type PushMessage,
 } from '@jipkkachi/core';
 import { isNight, quietUntil, type QuietHours } from './pushTimes.ts';
@@ -22,7 +22,7 @@ export interface WaitingPush {
   id: string;
   createdAt: Date;
   /** As it stands now. Null for the morning push. */
-  deal: PushedDeal | null;
+  deal: EvidencedDeal | null;
   /** What the device wants for that deal now, if anything. */
   kind: Alert['kind'] | null;
   /** Its place among the device's alerts of a day, once it has been due. */

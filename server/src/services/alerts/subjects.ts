@@ -1,4 +1,4 @@
-import type { Day, MorningNews, PushedDeal } from '@jipkkachi/core';
+import type { Day, MorningNews, EvidencedDeal } from '@jipkkachi/core';
 import type { Database } from '../../db/database.ts';
 import { selectRows, type Queryable } from '../../db/sql.ts';
 import {
@@ -32,7 +32,7 @@ const NEWS = `
  * thousand, so each is read once for each version of the data.
  */
 class Subjects {
-  private readonly deals = new Map<string, PushedDeal>();
+  private readonly deals = new Map<string, EvidencedDeal>();
   private readonly news = new Map<string, MorningNews | undefined>();
 
   constructor(readonly version: number) {}
@@ -41,10 +41,10 @@ class Subjects {
   async readDeals(
     db: Queryable,
     ids: string[],
-  ): Promise<ReadonlyMap<string, PushedDeal>> {
+  ): Promise<ReadonlyMap<string, EvidencedDeal>> {
     const unread = [...new Set(ids)].filter(id => !this.deals.has(id));
     if (unread.length > 0) {
-      for (const deal of await selectRows<PushedDeal>(db, DEALS, [unread])) {
+      for (const deal of await selectRows<EvidencedDeal>(db, DEALS, [unread])) {
         this.deals.set(deal.id, deal);
       }
     }
