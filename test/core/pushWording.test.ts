@@ -42,6 +42,18 @@ describe('an alert', () => {
     });
   });
 
+  it("names a peak of another size, and adds its own size's", () => {
+    const small = alertOf('newDeal', {
+      priceManwon: 60_000,
+      areaM2: 32.39,
+      prevPeak: { areaM2: 58.01 },
+      sameSizePeak: { priceManwon: 62_500 },
+    });
+    expect(wordAlertPush(small, 'ko').body).toContain(
+      '58㎡ 전고점 대비 ▼ 6억 · 50.0%\n같은 면적 전고점 대비 ▼ 2,500만 · 4.0%',
+    );
+  });
+
   it('words a price equal to the peak', () => {
     const level = alertOf('newDeal', { priceManwon: 120_000 });
     expect(wordAlertPush(level, 'en').body).toMatch(/^Level with the previous/);

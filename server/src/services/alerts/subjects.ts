@@ -2,16 +2,13 @@ import type { Day, MorningNews, EvidencedDeal } from '@jipkkachi/core';
 import type { Database } from '../../db/database.ts';
 import { selectRows, type Queryable } from '../../db/sql.ts';
 import {
-  DEAL_COLUMNS,
-  DEAL_TABLES,
   districtPrefix,
+  EVIDENCED_DEAL_COLUMNS,
+  EVIDENCED_DEAL_TABLES,
 } from '../deals/dealColumns.ts';
 
 const DEALS = `
-  select ${DEAL_COLUMNS}, h.history_since as "historySince",
-         h.history_complete is true as "historyComplete"
-  from ${DEAL_TABLES}
-  left join district_histories h on h.region_code = d.region_code
+  select ${EVIDENCED_DEAL_COLUMNS} from ${EVIDENCED_DEAL_TABLES}
   where d.id = any($1)`;
 
 const NEWS = `
