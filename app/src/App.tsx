@@ -1,12 +1,12 @@
 import { type ReactNode, useState } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { Portal } from 'react-native-paper';
 import {
   initialWindowMetrics,
   SafeAreaProvider,
 } from 'react-native-safe-area-context';
 import { CrashBoundary } from './components/CrashBoundary';
+import { SheetHost } from './components/SheetHost';
 import { ThemeProvider } from './components/ThemeProvider';
 import { Toasts } from './components/Toasts';
 import { useFirstLaunch } from './hooks/useFirstLaunch';
@@ -36,9 +36,9 @@ export function App({ platform }: AppProps): ReactNode {
               <CrashBoundary>
                 <DataProvider>
                   {/* Sheets open here, within reach of the store. */}
-                  <Portal.Host>
+                  <SheetHost>
                     <Screens />
-                  </Portal.Host>
+                  </SheetHost>
                 </DataProvider>
               </CrashBoundary>
               <Toasts />

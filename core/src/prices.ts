@@ -11,7 +11,7 @@ export function formatPrice(manwon: number): string {
   return `${formatCount(eok)}억${rest ? ` ${formatCount(rest)}만` : ''}`;
 }
 
-export interface PeakChange {
+interface PeakChange {
   direction: 'up' | 'down' | 'flat';
   /** Negative below the peak. */
   manwon: number;

@@ -1,6 +1,6 @@
 import type { TemperatureInputs } from './contracts/reports.ts';
 
-export type TemperatureLabel = 'cold' | 'mild' | 'warm' | 'hot';
+type TemperatureLabel = 'cold' | 'mild' | 'warm' | 'hot';
 
 export const BASELINE_WEEKS = 4;
 export const FIRM_WEEK_DEALS = 30;

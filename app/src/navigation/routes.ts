@@ -13,7 +13,7 @@ export type TabParams = {
 
 export type StackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
-  DistrictReport: { regionCode: string; date: Day };
+  DistrictReport: { regionCode: string; date?: Day };
   Districts: { provinceCode: string };
   RegionDay: { regionCode: string; date?: Day };
   Complex: { complexId: string } & ComplexQuery;

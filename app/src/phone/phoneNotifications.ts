@@ -41,6 +41,8 @@ export function createPhoneNotifications(language: Language): Notifications {
   }
   notifee.onBackgroundEvent(reportIfTap);
   notifee.onForegroundEvent(reportIfTap);
+  // iOS reports the tap that started the app as an ordinary event.
+  let isInitialTapRead = Platform.OS === 'ios';
 
   return {
     isPermitted: () => notifee.getNotificationSettings().then(isGranted),
@@ -83,8 +85,9 @@ export function createPhoneNotifications(language: Language): Notifications {
       }),
 
     onOpen(listener) {
-      // iOS reports the tap that started the app as an ordinary event.
-      if (Platform.OS === 'android') {
+      // Once, since Android keeps answering with the same tap.
+      if (!isInitialTapRead) {
+        isInitialTapRead = true;
         void notifee
           .getInitialNotification()
           .then(initial => reportTap(initial?.notification));

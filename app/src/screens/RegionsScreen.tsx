@@ -1,5 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AboveKeyboard } from '../components/AboveKeyboard';
 import { RegionList } from '../components/regions/RegionList';
 import { SearchField } from '../components/regions/SearchField';
 import { SearchResults } from '../components/regions/SearchResults';
@@ -14,11 +15,13 @@ export function RegionsScreen(): ReactNode {
       scroll={false}
       header={<ScreenHeader title={t('common.tabs.Regions')} />}>
       <SearchField isEmpty={text === ''} onChange={setText} />
-      {text.trim() ? (
-        <SearchResults text={text} />
-      ) : (
-        <RegionList provinceCode={null} />
-      )}
+      <AboveKeyboard>
+        {text.trim() ? (
+          <SearchResults text={text} />
+        ) : (
+          <RegionList provinceCode={null} />
+        )}
+      </AboveKeyboard>
     </Screen>
   );
 }

@@ -1,3 +1,4 @@
+import { NATIONWIDE } from '@jipkkachi/core';
 import { type ReactNode, useEffect } from 'react';
 import { FavoriteDealsToday } from '../components/favorites/FavoriteDealsToday';
 import { ReportPage } from '../components/report/ReportPage';
@@ -16,10 +17,19 @@ export function ReportScreen({
   const { showLatest } = pages;
   useEffect(() => {
     if (!pushedRegion) return;
-    pickRegion(pushedRegion);
-    showLatest();
     navigation.setParams({ regionCode: undefined });
-  }, [pushedRegion, navigation, pickRegion, showLatest]);
+    // An older push must not undo the region picked since.
+    if (pushedRegion === regionCode) showLatest();
+    else
+      navigation
+        .getParent()
+        ?.navigate('DistrictReport', { regionCode: pushedRegion });
+  }, [pushedRegion, regionCode, navigation, showLatest]);
+
+  const isRetired = pages.failure === 'notFound';
+  useEffect(() => {
+    if (isRetired) pickRegion(NATIONWIDE);
+  }, [isRetired, pickRegion]);
 
   return (
     <ReportPage pages={pages} onPickRegion={pickRegion}>

@@ -1,6 +1,6 @@
 import type { TappedPush, Unsubscribe } from './platform';
 
-export interface TapRelay {
+interface TapRelay {
   report(push: TappedPush): void;
   listen(listener: (push: TappedPush) => void): Unsubscribe;
 }

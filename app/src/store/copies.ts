@@ -12,10 +12,14 @@ import {
   type ResourceRequest,
 } from './resources';
 import { outageForgotten } from './sessionSlice';
+import type { StoredState } from './storedState';
 import { currentApi, type Thunk } from './thunk';
 
 /** A new last deal renews a favorite's page at once; this catches the rest. */
 const FAVORITE_PAGE_MAX_AGE_DAYS = 7;
+
+const wasReset = (id: string, device: StoredState): boolean =>
+  device.isResetting || device.id !== id;
 
 const dropOldCopies =
   (name: ResourceName): Thunk =>
@@ -38,11 +42,13 @@ export const fetchAndSave =
   <Name extends ResourceName>(
     request: ResourceRequest<Name>,
   ): Thunk<Promise<Copy<DataOf<Name>>>> =>
-  async (dispatch, _getState, { clock, savedCopies }) => {
+  async (dispatch, getState, { clock, savedCopies }) => {
     const { name, arg } = request;
+    const { id } = getState().device;
     const data = await RESOURCES[name].fetch(dispatch(currentApi()), arg);
     const copy = { key: keyOf(request), savedAt: clock().toISOString(), data };
     dispatch(outageForgotten());
+    if (wasReset(id, getState().device)) return copy;
     // The screen does not wait for the disk.
     void savedCopies.write(copy).then(() => dispatch(dropOldCopies(name)));
     return copy;
@@ -68,7 +74,9 @@ export const saveFavoritePages: Thunk = async (
   getState,
   { clock, savedCopies },
 ) => {
+  const { id } = getState().device;
   for (const page of selectFavorites(getState()).map(pageOfFavorite)) {
+    if (wasReset(id, getState().device)) return;
     const [saved] = savedCopies.list(keyOf(page));
     const age = saved && daysBetween(kstDay(saved.savedAt), kstDay(clock()));
     if (age !== undefined && age < FAVORITE_PAGE_MAX_AGE_DAYS) continue;

@@ -12,7 +12,7 @@ import { deviceIdSchema, registrationSchema } from './devices.ts';
 
 export const alertIdSchema = z.guid('Expected an alert id');
 
-export const alertSchema = z.object({
+const alertSchema = z.object({
   id: alertIdSchema,
   deviceId: deviceIdSchema,
   complexId: complexIdSchema,

@@ -34,7 +34,7 @@ export const dealSchema = z.object({
 });
 export type Deal = z.infer<typeof dealSchema>;
 
-export const peakSchema = dealSchema.pick({
+const peakSchema = dealSchema.pick({
   priceManwon: true,
   dealDate: true,
   floor: true,

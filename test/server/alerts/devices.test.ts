@@ -40,6 +40,18 @@ describe('registering', () => {
     });
   });
 
+  it('takes the settings of a phone that names a retired district', async () => {
+    const { id } = await stage.phone();
+    const changes = { reportRegionCode: '41590', notifyRecord: false };
+    const { body } = await stage
+      .call(id, 'patch', `/${id}`, changes)
+      .expect(200);
+    expect(body).toMatchObject({
+      reportRegionCode: '00000',
+      notifyRecord: false,
+    });
+  });
+
   it('keeps settings, favorites and the address when repeated', async () => {
     const phone = await stage.phone({ notifyRecord: false });
     for (const noAddress of [null, undefined]) {

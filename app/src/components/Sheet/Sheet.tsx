@@ -1,12 +1,15 @@
 import { NavigationContext } from '@react-navigation/native';
 import { type ReactNode, useContext, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { IconButton } from '../IconButton';
+import { useCoverScreen } from '../SheetHost';
 import { Text } from '../Text';
 import { useStyles } from './styles';
+
+const TALLEST_SHARE = 0.88;
 
 interface SheetProps {
   visible: boolean;
@@ -27,6 +30,9 @@ export function Sheet({
 }: SheetProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  // In points: on iOS, Paper nests two views, which breaks flex and percentages.
+  const height = TALLEST_SHARE * useWindowDimensions().height;
+  useCoverScreen(visible);
 
   // A tapped push may open another screen, which the sheet would cover.
   const navigation = useContext(NavigationContext);
@@ -47,7 +53,10 @@ export function Sheet({
         onDismiss={onClose}
         overlayAccessibilityLabel={t('common.close')}
         style={styles.wrapper}
-        contentContainerStyle={[styles.sheet, !scroll && styles.tall]}>
+        contentContainerStyle={[
+          styles.sheet,
+          scroll ? { maxHeight: height } : { height },
+        ]}>
         <SafeAreaView
           role="dialog"
           aria-modal

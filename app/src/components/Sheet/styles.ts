@@ -3,12 +3,10 @@ import { makeStyles, radius, space } from '../../styles';
 export const useStyles = makeStyles(({ colors }) => ({
   wrapper: { justifyContent: 'flex-end', marginBottom: 0 },
   sheet: {
-    maxHeight: '88%',
     borderTopLeftRadius: radius.header,
     borderTopRightRadius: radius.header,
     backgroundColor: colors.surface,
   },
-  tall: { flex: 1 },
   dialog: { flexGrow: 1, flexShrink: 1 },
   titleLine: {
     flexDirection: 'row',

@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react';
 import {
+  Platform,
   Text as NativeText,
   type TextProps as NativeTextProps,
 } from 'react-native';
 import type { ColorName, TextVariant } from '../../styles';
+import { cappedLineHeight, keepUnitsWithFigures } from './android';
 import { styles, useColorStyles } from './styles';
 
 interface TextProps extends NativeTextProps {
@@ -28,22 +30,28 @@ export function Text({
   centered,
   struck,
   style,
+  maxFontSizeMultiplier,
+  children,
   ...rest
 }: TextProps): ReactNode {
   const colorStyles = useColorStyles();
+  const growthLimit = maxFontSizeMultiplier ?? GROWTH_LIMITS[variant] ?? 2;
+  const isAndroid = Platform.OS === 'android';
   return (
     <NativeText
       lineBreakStrategyIOS="hangul-word"
-      maxFontSizeMultiplier={GROWTH_LIMITS[variant] ?? 2}
+      maxFontSizeMultiplier={growthLimit}
       style={[
         styles.base,
         styles[variant],
+        isAndroid && cappedLineHeight(styles[variant].lineHeight, growthLimit),
         colorStyles[color],
         centered && styles.centered,
         struck && styles.struck,
         style,
       ]}
-      {...rest}
-    />
+      {...rest}>
+      {isAndroid ? keepUnitsWithFigures(children) : children}
+    </NativeText>
   );
 }

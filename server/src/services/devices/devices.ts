@@ -1,5 +1,7 @@
 import {
   NATIONWIDE,
+  provinceCodeOf,
+  RETIRED_DISTRICTS,
   type Device,
   type DeviceChanges,
   type Registration,
@@ -31,19 +33,36 @@ async function passOverPublishedReport(
   );
 }
 
+/** A phone that still names a retired region must be able to save its settings. */
+async function currentRegionCode(
+  { db }: Context,
+  code: string,
+): Promise<string> {
+  if (code === NATIONWIDE || (await db.models.Region.findByPk(code)))
+    return code;
+  const isRetired = RETIRED_DISTRICTS.some(
+    old => old.code === code || provinceCodeOf(old.code) === code,
+  );
+  if (isRetired) return NATIONWIDE;
+  throw new Refusal(400, 'reportRegionCode: No such region');
+}
+
 export async function changeDevice(
   context: Context,
   id: string,
   changes: DeviceChanges,
 ): Promise<Device> {
-  const { sequelize, models } = context.db;
-  const { reportRegionCode: region = NATIONWIDE } = changes;
-  if (region !== NATIONWIDE && !(await models.Region.findByPk(region))) {
-    throw new Refusal(400, 'reportRegionCode: No such region');
-  }
+  const { sequelize } = context.db;
+  const region = changes.reportRegionCode && {
+    reportRegionCode: await currentRegionCode(
+      context,
+      changes.reportRegionCode,
+    ),
+  };
   return withDevice(context, id, async (transaction, device) => {
     const now = context.clock();
-    const fields = device.set({ ...changes, lastSeenAt: now }).changed() || [];
+    const fields =
+      device.set({ ...changes, ...region, lastSeenAt: now }).changed() || [];
     const changed = (...names: (keyof DeviceChanges)[]): boolean =>
       names.some(name => fields.includes(name));
     await device.save({ transaction });

@@ -82,6 +82,11 @@ export function PriceHistory({
             firstDay={firstDayShown(complex, range)}
             lastDay={complex.date}
             peakManwon={peak?.priceManwon}
+            peakLabel={t(
+              peak === focus?.prevPeak
+                ? 'common.evidence.previousPeak'
+                : 'common.evidence.sameSizePeak',
+            )}
             focusId={focus?.id}
             touchedId={touchedId}
             width={width}

@@ -33,6 +33,7 @@ interface PricePlotProps {
   firstDay: Day;
   lastDay: Day;
   peakManwon: number | undefined;
+  peakLabel: string;
   focusId: string | undefined;
   touchedId: string | undefined;
   width: number;
@@ -45,6 +46,7 @@ export const PricePlot = memo(function PricePlot({
   firstDay,
   lastDay,
   peakManwon,
+  peakLabel,
   focusId,
   touchedId,
   width,
@@ -128,7 +130,7 @@ export const PricePlot = memo(function PricePlot({
         formatYLabel={formatAxisPrice}
         referenceLines={peaks.map(y => ({
           y,
-          label: `${t('common.evidence.previousPeak')} ${formatPrice(y)}`,
+          label: `${peakLabel} ${formatPrice(y)}`,
           labelColor: colors.muted,
           labelFontSize: LABEL_SIZE,
           labelPlacement: 'above',
