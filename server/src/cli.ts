@@ -102,8 +102,9 @@ program
       const { startWorker } = await import('./jobs/worker.ts');
       const worker = await startWorker(context);
       context.log.info('work started');
-      await untilAborted(shutdown);
+      await Promise.race([untilAborted(shutdown), worker.ended]);
       await worker.stop();
+      if (!shutdown.aborted) throw new Error('The scheduler gave up');
       context.log.info('work stopped');
     }),
   );

@@ -5,7 +5,7 @@ import {
   runLoadTick,
 } from '../../server/src/jobs/loadTick.ts';
 import { startWorker } from '../../server/src/jobs/worker.ts';
-import { GANGNAM, MAPO, testWorld } from '../support/world.ts';
+import { filing, GANGNAM, MAPO, testWorld } from '../support/world.ts';
 
 async function scheduledWorld({ historyFrom = '2025-09', env = {} } = {}) {
   const world = await testWorld({ districts: [MAPO, GANGNAM], env });
@@ -73,8 +73,40 @@ test('retries only the failed districts, ever more slowly, and reports 07:00 onc
   ]);
 
   feed.intercept = undefined;
-  expect(await tick('08:00')).toHaveLength(12);
+  expect((await tick('08:00')).map(({ month }) => month).sort()).toEqual([
+    '2026-01',
+    '2026-07',
+    '2026-08',
+  ]);
   expect(await tick('12:00')).toEqual([]);
+});
+
+test('retries of a month that fails everywhere leave quota for the 06:30 load', async () => {
+  const { tick, feed } = await scheduledWorld({
+    env: { MOLIT_DAILY_QUOTA: '50', MOLIT_QUOTA_RESERVE: '8' },
+  });
+  feed.intercept = ({ month }) =>
+    month === '2026-01' ? { body: gatewayError('02') } : undefined;
+  const counts = [];
+  for (const time of ['05:00', '05:03', '05:08', '05:20', '06:29', '06:30']) {
+    counts.push((await tick(time)).length);
+  }
+  expect(counts).toEqual([30, 8, 4, 0, 0, 4]);
+});
+
+test('a load that dies after its last district still gets its reports', async () => {
+  const { tick, feed, sql, call } = await scheduledWorld();
+  await tick('07:00', '2026-08-09');
+  feed.add(filing());
+  await sql('alter table reports add constraint fault check (false)');
+  await tick('05:00');
+  await sql('alter table reports drop constraint fault');
+  expect(await tick('05:01')).toEqual([]);
+  expect((await call('GET', '/reports')).body).toMatchObject({
+    dealCount: 1,
+    partial: false,
+  });
+  expect(await tick('06:30')).toHaveLength(4);
 });
 
 test('a spent quota ends the day', async () => {

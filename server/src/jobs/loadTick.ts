@@ -41,7 +41,7 @@ export async function runLoadTick(
   if ((await todaysLoads(context)).some(load => load.running)) return;
 
   await withLoadLock(db, signal, async connection => {
-    const due = dueLoad(await todaysLoads(context), districts, clock());
+    const due = dueLoad(await todaysLoads(context), districts, clock(), config);
     if (due) await loadUnderLock(context, connection, { ...due, signal });
   });
 

@@ -6,6 +6,8 @@ import { serviceKeyOf } from '../services/feed/feedConnection.ts';
 import { createDeadlineCheck, runLoadTick, type Coverage } from './loadTick.ts';
 
 export interface RunningWorker {
+  /** Resolves if the scheduler gives up by itself, too. */
+  ended: Promise<void>;
   /** A load under way publishes what it has read; the next worker resumes it. */
   stop(): Promise<void>;
 }
@@ -30,13 +32,19 @@ export async function startWorker(
       if (!stopping.signal.aborted) log.error({ err, job }, 'job failed');
     });
   };
+  const noteFault = (err: unknown): void =>
+    log.warn({ err }, 'scheduler fault');
+  // graphile-worker does not await its own write at a job's end, so a database
+  // restart at that moment would end the process.
+  process.on('unhandledRejection', noteFault);
+
   const runner = await run({
     pgPool: db.pool,
     concurrency: 3,
     noHandleSignals: true,
     crontab: CRONTAB,
     logger: new Logger(() => (level, message) => {
-      if (level === 'error') log.warn({ err: message }, 'scheduler fault');
+      if (level === 'error') noteFault(message);
     }),
     taskList: {
       load: task('load', () => runLoadTick(context, coverage, stopping.signal)),
@@ -46,11 +54,14 @@ export async function startWorker(
   });
   await runner.addJob('load', {}, { maxAttempts: 1, jobKey: 'load' });
   const delivery = startDelivery(context);
+  const ended = runner.promise.catch(noteFault);
 
   return {
+    ended,
     async stop() {
       stopping.abort();
-      await Promise.all([runner.stop(), delivery.stop()]);
+      await Promise.all([runner.stop().catch(noteFault), delivery.stop()]);
+      process.off('unhandledRejection', noteFault);
     },
   };
 }

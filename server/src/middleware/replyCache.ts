@@ -37,8 +37,9 @@ export function createReplyCache({ db, clock }: Context): Cached {
     maxSize: MAX_BYTES,
     // A killed load changes its status without raising the version.
     ttl: 5 * 60_000,
+    // A small buffer is a slice of a larger one, which it keeps alive.
     sizeCalculation: ({ plain, gzipped }, key) =>
-      plain.length + gzipped.length + key.length,
+      plain.buffer.byteLength + gzipped.buffer.byteLength + key.length,
     ignoreFetchAbort: true,
     fetchMethod: async (_key, _stale, { context }) => encode(await context()),
   });

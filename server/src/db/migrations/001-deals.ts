@@ -91,6 +91,8 @@ create table loads (
   districts text[] not null,
   -- Districts read in full and published, so a killed load can be resumed.
   done_districts text[] not null default '{}',
+  -- What was read of the other districts, so a retry asks only for the rest.
+  part_reads jsonb not null default '{}',
   requests integer not null default 0,
   quota_remaining integer,
   stopped_by text

@@ -107,11 +107,10 @@ export class FeedConnection {
     address: PageAddress,
   ): Promise<{ body: string; status: number }> {
     const timeout = AbortSignal.timeout(this.config.MOLIT_TIMEOUT_MS);
-    const { signal = timeout } = this.limits;
     try {
       const response = await fetch(this.urlOf(address), {
         headers: { 'User-Agent': USER_AGENT },
-        signal: AbortSignal.any([timeout, signal]),
+        signal: timeout,
       });
       const left = parseInt(
         response.headers.get('x-ratelimit-remaining') ?? '',

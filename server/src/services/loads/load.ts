@@ -5,6 +5,7 @@ import {
   monthOf,
   monthsBack,
   type Day,
+  type Month,
 } from '@jipkkachi/core';
 import type pg from 'pg';
 import type { Context } from '../../context.ts';
@@ -21,6 +22,9 @@ export interface LoadOptions extends RunOptions {
   date?: Day;
   /** The kind's own window by default. */
   monthCount?: number;
+  maxRequests?: number;
+  /** A retry passes over what an earlier try read. */
+  wasRead?(district: string, month: Month): boolean;
 }
 
 /** For a caller that already holds the load lock on `connection`. */
@@ -42,13 +46,21 @@ export async function loadUnderLock(
 
   const newest = monthOf(date);
   const months = monthsBack(newest, addMonths(newest, 1 - monthCount));
+  const unread = new Map(
+    districts.map(district => [
+      district,
+      months.filter(month => !options.wasRead?.(district, month)),
+    ]),
+  );
+  const total = [...unread.values()].flat().length;
   let tried = 0;
   const plan = {
     kind,
     date,
     signal,
-    months: new Map(districts.map(district => [district, months])),
-    onMonthTried: () => onProgress?.(++tried, districts.length * monthCount),
+    maxRequests: options.maxRequests,
+    months: unread,
+    onMonthTried: () => onProgress?.(++tried, total),
   };
   return summarizeRun(context, 'load', { kind, date }, summary =>
     readAndPublish(context, connection, plan, summary),

@@ -1,4 +1,4 @@
-import { kstInstant, type Day } from '@jipkkachi/core';
+import { kstInstant, type Day, type Month } from '@jipkkachi/core';
 import { selectOne, selectRows, type Queryable } from '../../db/sql.ts';
 import type { FeedConnection } from '../feed/feedConnection.ts';
 import type { StopReason } from '../feed/feedError.ts';
@@ -13,6 +13,8 @@ export interface LoadEntry {
   running: boolean;
   districts: string[];
   doneDistricts: string[];
+  /** The months read of districts that are not done. */
+  partReads: Record<string, Month[]>;
   requests: number;
   quotaRemaining: number | null;
   stoppedBy: StopReason | null;
@@ -24,7 +26,7 @@ export const findLoads = (db: Queryable, day: Day): Promise<LoadEntry[]> =>
     db,
     `select kind, date, started_at as "startedAt", finished_at as "finishedAt",
             ${IS_RUNNING} as running, districts,
-            done_districts as "doneDistricts", requests,
+            done_districts as "doneDistricts", part_reads as "partReads", requests,
             quota_remaining as "quotaRemaining", stopped_by as "stoppedBy"
      from loads where date = $1 order by id`,
     [day],
@@ -83,15 +85,17 @@ export async function updateEntry(
   db: Queryable,
   id: number,
   feed: FeedConnection,
-  { done = [], finishedAt }: { done?: string[]; finishedAt?: Date },
+  { doneDistricts = [], partReads = {}, finishedAt }: Partial<LoadEntry>,
 ): Promise<void> {
   await db.query(
     `update loads set done_districts = done_districts || $2::text[],
-       finished_at = $3, requests = $4, quota_remaining = $5, stopped_by = $6
+       part_reads = part_reads || $3, finished_at = $4, requests = $5,
+       quota_remaining = $6, stopped_by = $7
      where id = $1`,
     [
       id,
-      done,
+      doneDistricts,
+      partReads,
       finishedAt,
       feed.requests,
       feed.quotaRemaining,

@@ -33,7 +33,7 @@ const inReadingOrder = (districts: string[]): string[] =>
 /** Enough districts at once to keep the feed busy, and no more in memory. */
 function districtsAtOnce({ months }: Plan): number {
   const perDistrict = [...months.values()].flat().length / months.size;
-  return Math.ceil((1.5 * MAX_OPEN_REQUESTS) / perDistrict);
+  return Math.ceil((1.5 * MAX_OPEN_REQUESTS) / (perDistrict || 1));
 }
 
 /** Carries out a plan on the connection that holds the load lock. */
@@ -94,9 +94,14 @@ export async function readAndPublish(
   ): Promise<void> {
     try {
       const published = await inTransaction(connection, async () => {
-        await updateEntry(connection, entry, feed, {
-          done: isWhole ? [district] : [],
-        });
+        await updateEntry(
+          connection,
+          entry,
+          feed,
+          isWhole
+            ? { doneDistricts: [district] }
+            : { partReads: { [district]: reads.map(({ month }) => month) } },
+        );
         return publishDistrict(context, connection, {
           district,
           day: date,
