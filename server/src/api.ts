@@ -30,14 +30,16 @@ const KEEP_ALIVE_MS = 75_000;
 export function createApi(context: Context): Express {
   const { config, log } = context;
   const cached = createReplyCache(context);
+  const limited = rateLimits(config.API_REQUESTS_PER_MINUTE);
+  // The busiest paths come first.
   return express()
     .set('trust proxy', config.TRUST_PROXY)
     .set('etag', false)
     .disable('x-powered-by')
+    .get('/reports', limited, getReport(context, cached))
     .use(replyHeaders)
     .get('/health', getHealth(context))
-    .use(rateLimits(config.API_REQUESTS_PER_MINUTE))
-    .get('/reports', getReport(context, cached))
+    .use(limited)
     .use('/devices', deviceRoutes(context))
     .use(regionRoutes(context, cached))
     .use(complexRoutes(context, cached))

@@ -14,15 +14,20 @@ import { DEAL_COLUMNS, LAST_FILED_FIRST } from '../deals/dealColumns.ts';
 import { seeDevice, withDevice } from './knownDevice.ts';
 
 // Band by band, so that each look-up is one end of an index range however
-// many deals the complex has.
-const dealsInBands = (filter: string, limit: number | 'all'): string => `
+// many deals the complex has. "offset 0" keeps the planner from scanning the
+// day's news instead, which its statistics always take for a handful.
+const dealsInBands = (
+  filter: string,
+  limit: number | 'all',
+  kept = 'true',
+): string => `
   select ${DEAL_COLUMNS}
   from unnest(f.size_bands::size_band[]) band cross join lateral (
     select * from deals d
     where d.complex_id = f.complex_id and d.size_band = band
       and not d.cancelled and ${filter}
-    ${LAST_FILED_FIRST} limit ${limit}) d
-  ${LAST_FILED_FIRST} limit ${limit}`;
+    ${LAST_FILED_FIRST} limit ${limit} offset 0) d
+  where ${kept} ${LAST_FILED_FIRST} limit ${limit}`;
 
 const FAVORITES = `
   select f.device_id as "deviceId", f.complex_id as "complexId",
@@ -32,7 +37,7 @@ const FAVORITES = `
          (select to_json(deal) from (${dealsInBands('true', 1)}) deal)
            as "lastDeal",
          (select coalesce(json_agg(deal), '[]')
-          from (${dealsInBands('d.is_news and d.filed_on = $today', 'all')}) deal)
+          from (${dealsInBands('d.filed_on = $today', 'all', 'd.is_news')}) deal)
            as "todayDeals"
   from favorites f join complexes c on c.id = f.complex_id
   where f.device_id = $deviceId

@@ -52,7 +52,8 @@ const tableBy = (column: string, name: string): string => `
       count(*) filter (where d.is_record) as records,
       array_agg(d.price_manwon / d.area_m2
                 order by d.price_manwon / d.area_m2) as per_m2
-    from ${DEAL_TABLES} where ${OF_THE_DAY} group by 1) grouped
+    from deals d left join complexes c on c.id = d.complex_id
+    where ${OF_THE_DAY} group by 1) grouped
   order by n desc, label`;
 
 export const findDistrictTable = (
