@@ -51,7 +51,7 @@ test("agrees with the card, and narrowed to one size compares with that size's p
 
   await app.pick('74㎡');
   await app.focusShows(/Record.*74㎡ peak\s*▲ 2억 6,000만 · 26.0%/s);
-  await app.chart.getByText('Previous peak 10억').waitFor();
+  await app.chart.getByText('Same-size peak 10억').waitFor();
 
   await app.pick('≤60㎡');
   await app.focusShows(/Last filed.*7억 14만/s);

@@ -22,7 +22,8 @@ export async function openScene({
   const relay = await startRelay();
   onTestFinished(relay.stop);
   const world = await testWorld({
-    now: '2026-08-09 09:00',
+    // Before 07:00, so that no morning push joins the alerts.
+    now: '2026-08-09 06:40',
     districts: [MAPO],
     env: { PUSH_RELAY_URL: relay.url },
   });

@@ -19,6 +19,18 @@ export interface PhoneOptions {
   offline?: boolean;
 }
 
+/** Runs in the page. A reload would abort a write that began a moment ago. */
+async function finishWrites() {
+  for (const { name = '' } of await indexedDB.databases()) {
+    const opening = indexedDB.open(name);
+    await new Promise(resolve => opening.addEventListener('success', resolve));
+    const db = opening.result;
+    const last = db.transaction([...db.objectStoreNames], 'readwrite');
+    await new Promise(resolve => last.addEventListener('complete', resolve));
+    db.close();
+  }
+}
+
 /** Installs the built page on a fresh browser context, and launches it. */
 export async function startPhone(
   browser: Browser,
@@ -117,6 +129,7 @@ export async function startPhone(
 
     async restart() {
       await phone.syncClock();
+      await page.evaluate(finishWrites);
       await page.reload();
     },
 
